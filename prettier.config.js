@@ -1,0 +1,23 @@
+export default {
+  printWidth: 120,
+  tabWidth: 2,
+  semi: true,
+  singleQuote: true,
+  trailingComma: 'all',
+  endOfLine: 'lf',
+  plugins: ['@ianvs/prettier-plugin-sort-imports'],
+  importOrder: [
+    '<TYPES>^(node:)',
+    '<TYPES>',
+    '<TYPES>^[.]',
+    '',
+    '<BUILTIN_MODULES>',
+    '',
+    '^react$',
+    '^react-native$',
+    '<THIRD_PARTY_MODULES>',
+    '',
+    '^@foreword/',
+    '^[.]',
+  ],
+};
