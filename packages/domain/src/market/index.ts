@@ -1,0 +1,4 @@
+export * from './api';
+export * from './ids';
+export * from './outcomes';
+export * from './records';
