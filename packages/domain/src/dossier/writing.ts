@@ -1,0 +1,72 @@
+import type { Question } from '../market';
+import type { Dossier, Revision, Subject } from './records';
+import type { ValidEntry } from './validation';
+
+import { pick } from 'es-toolkit';
+
+import { toInstant } from '../time';
+import { subjectOf } from './records';
+import { latestRevision } from './revisions';
+
+export const LOCKING_FIELDS = ['reading', 'conviction', 'weight', 'counterpoint'] as const;
+const NOTE_FIELDS = ['horizon', 'thesis', 'citations', 'tagIds', 'clippings'] as const;
+
+/** A save that would put a forecast on a question whose result is known. */
+export class ForecastLocked extends Error {}
+
+export interface Save {
+  content: Omit<ValidEntry, 'tags'> & { tagIds: string[] };
+  /** The latest record of the question, where the phone has one. */
+  market: Pick<Question, 'status' | 'yesPrice' | 'fetchedAt'> | undefined;
+  now: number;
+}
+
+/** A phone's clock can be slow or set back, but a save cannot precede the record or the save that it followed. */
+const timeOf = ({ now, market }: Save, earliest: string): number =>
+  Math.max(now, Date.parse(earliest), market ? Date.parse(market.fetchedAt) : now);
+
+function revise({ content, market }: Save, time: number, previous?: Revision): Revision {
+  const priceNow =
+    market && market.yesPrice !== null ? { price: market.yesPrice, ageMs: time - Date.parse(market.fetchedAt) } : null;
+  return {
+    savedAt: toInstant(time),
+    ...pick(content, LOCKING_FIELDS),
+    // Mending a typo never changes what the reader is measured against.
+    market: previous?.reading === content.reading ? previous.market : priceNow,
+  };
+}
+
+export function openDossier(id: string, question: Subject, save: Save): Dossier {
+  if (save.market?.status === 'settled') throw new ForecastLocked('A settled question takes no new dossier.');
+  const time = timeOf(save, question.fetchedAt);
+  return {
+    id,
+    question: subjectOf(question),
+    revisions: [revise(save, time)],
+    ...pick(save.content, NOTE_FIELDS),
+    createdAt: toInstant(time),
+    updatedAt: toInstant(time),
+    counterpointLockedAt: null,
+    settlement: null,
+    resultChange: null,
+    resultUnseen: false,
+    changedRulesText: null,
+    unlisted: false,
+    voidedByReader: false,
+  };
+}
+
+export function amendDossier(dossier: Dossier, save: Save): Dossier {
+  const previous = latestRevision(dossier);
+  const isRevised = LOCKING_FIELDS.some((field) => save.content[field] !== previous[field]);
+  const isLocked = dossier.counterpointLockedAt !== null || save.market?.status === 'settled';
+  if (isRevised && isLocked) throw new ForecastLocked('The forecast locked when its question settled.');
+
+  const time = timeOf(save, dossier.updatedAt);
+  return {
+    ...dossier,
+    ...pick(save.content, NOTE_FIELDS),
+    revisions: isRevised ? [...dossier.revisions, revise(save, time, previous)] : dossier.revisions,
+    updatedAt: toInstant(time),
+  };
+}
