@@ -1,8 +1,13 @@
-import type { Category, Depth, Page, PricePoint, Question, SourceName, Trade } from '@foreword/domain/market';
+import type { Category, Depth, Page, PricePoint, Question, Series, SourceName, Trade } from '@foreword/domain/market';
 import type { Instant } from '@foreword/domain/time';
 
 /** A question without the fields that it shares with its event. */
-export type Outcome = Omit<Question, 'eventId' | 'seriesId' | 'source' | 'category' | 'seriesTitle' | 'eventTitle'>;
+export type Outcome = Omit<Question, 'eventId' | 'seriesId' | 'source' | 'category' | 'seriesTitle' | 'eventTitle'> & {
+  /** Contracts traded in its whole life. */
+  totalVolume: number;
+};
+
+export type SeriesListing = Pick<Series, 'id' | 'title' | 'category' | 'fetchedAt'>;
 
 /** An event as a source lists it, with its series and the outcomes that came with it. */
 export interface Listing {
@@ -16,13 +21,23 @@ export interface Listing {
   outcomes: Outcome[];
 }
 
-/** A reader's request goes ahead of background work in the source's one queue. */
-export type Urgency = 'reader' | 'background';
+/**
+ * Readers go ahead of background work. A reader's id that the catalogue doesn't hold is `unconfirmed`:
+ * it may be made up, so it gets a share of its own and cannot crowd out either.
+ */
+export type Urgency = 'reader' | 'unconfirmed' | 'background';
+
+export interface Span {
+  from: number;
+  to: number;
+}
 
 export interface SourceHealth {
   state: 'unasked' | 'up' | 'down';
   lastAnswerAt: Instant | null;
   recordsRead: number;
+  /** Readable records that are not for readers, such as placeholders, counted by cause. */
+  recordsHidden: Record<string, number>;
   /** Unreadable records, counted by cause. A cause never holds an id. */
   recordsSkipped: Record<string, number>;
 }
@@ -48,6 +63,8 @@ export class CursorRefused extends Error {}
 export interface Source {
   readonly name: SourceName;
 
+  /** The series that the source lists in their own right, with or without open events. */
+  series: () => Promise<SeriesListing[]>;
   /** Every open event, whole, a page at a time. Ends without throwing only when the list was complete. */
   crawlOpen: () => AsyncIterable<Listing[]>;
   /** Questions settled from `since` on, under their events. The listings hold only those questions. */
@@ -65,7 +82,7 @@ export interface Source {
   /** One source page of both sides, newest first, none older than `since`. */
   trades: (question: Outcome, page: { since: number; cursor?: string }) => Promise<Page<Trade>>;
   /** Oldest first, at a step that suits the span, led by the price that stood at `from` where there was one. */
-  history: (question: Outcome, span: { from: number; to: number }) => Promise<Page<PricePoint>>;
+  history: (question: Outcome, span: Span) => Promise<Page<PricePoint>>;
 
   health: () => SourceHealth;
   /** Forgets what the adapter remembers and ends any back-off, so that the next call asks the source. */

@@ -1,0 +1,87 @@
+import type { Ticket } from '../http/client';
+import type { Findings } from '../lookup';
+import type { Listing, Source } from '../source';
+import type { Context } from './context';
+import type { EventReader } from './events';
+
+import { uniqBy } from 'es-toolkit';
+
+import { nullIfNotFound } from '../http/failures';
+import { pagesOf } from '../http/pages';
+import { mergeListings, settledSince, vouchFor } from '../listings';
+import { absentFrom, createLookup, keyOf } from '../lookup';
+import { toSeconds } from '../normalise/fields';
+import { SourceUnavailable } from '../source';
+
+const TICKERS_PER_LOOKUP = 200;
+const SETTLED_EVENTS_SHOWN = 20;
+
+type Catalogue = Pick<Source, 'crawlOpen' | 'crawlSettled' | 'settledEvents' | 'event' | 'questions'>;
+
+export function createCatalogue({ calls, client }: Context, { readEvents, readMarkets }: EventReader): Catalogue {
+  async function openPage(cursor: string | undefined) {
+    const lane = 'background';
+    const page = await client.get(calls.events({ status: 'open', with_nested_markets: true, cursor }), { lane });
+    return { ...(await readEvents(page, lane)), cursor: page.cursor };
+  }
+
+  async function settledPage(since: number, cursor: string | undefined) {
+    const lane = 'background';
+    const query = { status: 'settled', mve_filter: 'exclude', min_settled_ts: toSeconds(since), cursor };
+    const page = await client.get(calls.markets(query), { lane });
+    return { ...(await readMarkets(page, lane)), cursor: page.cursor };
+  }
+
+  /** Settled markets move to the archive after a while, so a ticker is absent only if it is in neither place. */
+  async function find(tickers: string[], ticket: Ticket): Promise<Findings> {
+    const { lane } = ticket;
+    const live = await client.get(calls.markets({ tickers: tickers.join() }), ticket);
+    const { listings } = await readMarkets(live, lane);
+    const notLive = absentFrom(live.markets, 'ticker', tickers);
+    if (notLive.length === 0) return { listings, absent: [] };
+
+    try {
+      const archive = await client.get(calls.archivedMarkets({ tickers: notLive.join() }), { lane });
+      const archived = await readMarkets(archive, lane);
+      return { listings: [...listings, ...archived.listings], absent: absentFrom(archive.markets, 'ticker', notLive) };
+    } catch {
+      // What was found stands, though the archive could not be asked about the rest.
+      return { listings, absent: [] };
+    }
+  }
+
+  async function event(eventId: string): Promise<Listing | null> {
+    const lane = 'unconfirmed';
+    const ticker = keyOf(eventId);
+    const answer = await client.get(calls.event(ticker), { lane }).catch(nullIfNotFound);
+    if (!answer) return null;
+
+    const parts = [await readEvents({ events: [answer.event], fetchedAt: answer.fetchedAt }, lane)];
+    const archive = pagesOf((cursor) => client.get(calls.archivedMarkets({ event_ticker: ticker, cursor }), { lane }));
+    for await (const page of archive) parts.push(await readMarkets(page, lane));
+
+    const [listing] = mergeListings(parts.flatMap(({ listings }) => listings));
+    if (listing) return { ...listing, outcomes: uniqBy(listing.outcomes, ({ id }) => id) };
+    if (parts.some(({ skipped }) => skipped > 0)) throw new SourceUnavailable('The event was unreadable.', 60);
+    return null;
+  }
+
+  return {
+    crawlOpen: () => vouchFor(pagesOf(openPage)),
+
+    async *crawlSettled(since) {
+      const pages = pagesOf((cursor) => settledPage(since, cursor));
+      for await (const listings of vouchFor(pages)) yield settledSince(listings, since);
+    },
+
+    async settledEvents(seriesId) {
+      const lane = 'unconfirmed';
+      const query = { series_ticker: keyOf(seriesId), status: 'settled', limit: SETTLED_EVENTS_SHOWN };
+      const page = await client.get(calls.events({ ...query, with_nested_markets: true }), { lane });
+      return (await readEvents(page, lane)).listings;
+    },
+
+    event,
+    questions: createLookup(client, TICKERS_PER_LOOKUP, find),
+  };
+}

@@ -1,0 +1,95 @@
+import type { Instant } from '@foreword/domain/time';
+import type { Answer } from '../http/client';
+import type { Lane } from '../http/limiter';
+import type { Harvest, Heading } from '../listings';
+import type { Context } from './context';
+import type { Market } from './market';
+import type { SeriesDirectory } from './series';
+
+import { chunk, uniq } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+
+import { marketId } from '@foreword/domain/market';
+import { harvestEvents, mergeListings } from '../listings';
+import { keyField, optionalRowsField, textField } from '../normalise/fields';
+import { plainLine } from '../normalise/text';
+import { recordKind } from '../tally';
+import { toCategory } from './categories';
+import { MARKET, toOutcome } from './market';
+import { eventTitle } from './titles';
+
+const MAX_HEADINGS = 30_000;
+const EVENTS_PER_REQUEST = 200;
+
+const eventSchema = z.object({
+  event_ticker: keyField('kalshi'),
+  series_ticker: keyField('kalshi'),
+  title: textField,
+  sub_title: textField,
+  category: textField,
+  mutually_exclusive: z.boolean().nullish(),
+  markets: optionalRowsField,
+});
+const EVENT = recordKind('event', eventSchema);
+
+function toListing(heading: Heading, markets: Market[], fetchedAt: Instant) {
+  const title = heading.title || plainLine(markets[0]?.title ?? '') || heading.seriesTitle;
+  const outcomes = markets.map((market) => toOutcome(market, title, fetchedAt));
+  return { ...heading, title, seriesTitle: heading.seriesTitle || title, outcomes };
+}
+
+export type EventReader = ReturnType<typeof createEventReader>;
+
+/** Turns pages into listings. A market names only its event, and an event only its series, so both are remembered. */
+export function createEventReader({ calls, client, tally }: Context, directory: SeriesDirectory) {
+  const headings = new LRUCache<string, Heading>({ max: MAX_HEADINGS });
+
+  function rememberHeading(event: z.infer<typeof eventSchema>): Heading {
+    const series = directory.get(event.series_ticker);
+    const heading = {
+      id: marketId('kalshi', event.event_ticker),
+      title: eventTitle(event.title, event.sub_title),
+      seriesId: marketId('kalshi', event.series_ticker),
+      seriesTitle: series?.title || plainLine(event.title),
+      category: series?.category ?? toCategory(event.category),
+      exclusive: event.mutually_exclusive ?? false,
+    };
+    headings.set(event.event_ticker, heading);
+    return heading;
+  }
+
+  async function readEvents({ events, fetchedAt }: Answer<{ events: unknown[] }>, lane: Lane): Promise<Harvest> {
+    if (events.length > 0) await directory.prepare(lane);
+    return harvestEvents(events, (row) => {
+      const [event] = tally.read(EVENT, [row]).records;
+      if (!event) return { listings: [], skipped: 1 };
+      const { records, skipped } = tally.read(MARKET, event.markets);
+      return { listings: [toListing(rememberHeading(event), records, fetchedAt)], skipped };
+    });
+  }
+
+  async function readMarkets({ markets, fetchedAt }: Answer<{ markets: unknown[] }>, lane: Lane): Promise<Harvest> {
+    const { records, skipped } = tally.read(MARKET, markets);
+    const strangers = uniq(records.map((market) => market.event_ticker)).filter((ticker) => !headings.get(ticker));
+    for (const tickers of chunk(strangers, EVENTS_PER_REQUEST)) {
+      await readEvents(await client.get(calls.events({ tickers: tickers.join() }), { lane }), lane);
+    }
+
+    const listings = records.flatMap((market) => {
+      const heading = headings.get(market.event_ticker);
+      if (!heading) tally.skip('market: no readable event');
+      return heading ? toListing(heading, [market], fetchedAt) : [];
+    });
+    return { listings: mergeListings(listings), skipped: skipped + records.length - listings.length };
+  }
+
+  return {
+    readEvents,
+    readMarkets,
+    forget: () => {
+      directory.forget();
+      headings.clear();
+    },
+  };
+}

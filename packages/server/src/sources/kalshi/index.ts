@@ -1,0 +1,36 @@
+import type { Clock } from '@foreword/domain/time';
+import type { SourcePace } from '../pace';
+import type { Source } from '../source';
+
+import { createClient } from '../http/client';
+import { Tally } from '../tally';
+import { callsTo } from './calls';
+import { createCatalogue } from './catalogue';
+import { createDepth } from './depth';
+import { createEventReader } from './events';
+import { createHistory } from './history';
+import { createSeriesDirectory } from './series';
+import { createTrades } from './trades';
+
+export function createKalshi({ url, clock, pace }: { url: string; clock: Clock; pace: SourcePace }): Source {
+  const client = createClient(clock, pace);
+  const tally = new Tally();
+  const context = { calls: callsTo(url), client, clock, tally };
+  const directory = createSeriesDirectory(context);
+  const events = createEventReader(context, directory);
+
+  return {
+    name: 'kalshi',
+    series: directory.list,
+    ...createCatalogue(context, events),
+    depth: createDepth(context),
+    trades: createTrades(context),
+    history: createHistory(context),
+    health: () => ({ ...client.health(), ...tally.totals() }),
+    reset: () => {
+      client.reset();
+      events.forget();
+    },
+    close: client.close,
+  };
+}

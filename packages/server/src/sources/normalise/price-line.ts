@@ -1,0 +1,32 @@
+import type { PricePoint } from '@foreword/domain/market';
+import type { Outcome, Span } from '../source';
+
+import { sortBy } from 'es-toolkit';
+
+import { toInstant } from '@foreword/domain/time';
+
+/** About as many steps as a phone's chart can show. */
+const STEPS = 240;
+
+export interface Quote {
+  time: number;
+  price: number;
+}
+
+/** The price that stood when the span began, then the last of each step, and an open question's current price. */
+export function toPriceLine(question: Outcome, quotes: Quote[], { from, to }: Span): PricePoint[] {
+  const known = sortBy(quotes, ['time']).filter(({ time }) => time <= to);
+  const latest = known.at(-1);
+  const confirmedAt = Math.min(Date.parse(question.fetchedAt), to);
+  if (latest && latest.time < confirmedAt && question.status === 'open' && question.yesPrice !== null) {
+    known.push({ time: confirmedAt, price: question.yesPrice });
+  }
+
+  const step = (to - from) / STEPS;
+  const lastOfEachStep = new Map(known.map((quote) => [Math.max(0, Math.ceil((quote.time - from) / step)), quote]));
+  return [...lastOfEachStep.values()].map(({ time, price }) => ({
+    questionId: question.id,
+    at: toInstant(Math.max(time, from)),
+    price,
+  }));
+}

@@ -1,0 +1,55 @@
+import type { z } from 'zod';
+import type { SourceHealth } from './source';
+
+/** One sort of source record: how to read it, and why a readable one may still not be for readers. */
+export interface RecordKind<Item> {
+  name: string;
+  schema: z.ZodType<Item>;
+  whyHidden?: (record: Item) => string | undefined;
+}
+
+export const recordKind = <Item>(
+  name: string,
+  schema: z.ZodType<Item>,
+  whyHidden?: RecordKind<Item>['whyHidden'],
+): RecordKind<Item> => ({ name, schema, whyHidden });
+
+const fieldAtFault = ({ issues }: z.ZodError) => issues[0]?.path.find((step) => typeof step === 'string') ?? 'shape';
+
+function count(causes: Record<string, number>, cause: string): void {
+  causes[cause] = (causes[cause] ?? 0) + 1;
+}
+
+/** Reads records one by one, and keeps count of what became of them. */
+export class Tally {
+  private recordsRead = 0;
+  private readonly recordsHidden: Record<string, number> = {};
+  private readonly recordsSkipped: Record<string, number> = {};
+
+  read<Item>({ name, schema, whyHidden }: RecordKind<Item>, rows: unknown[]) {
+    const records: Item[] = [];
+    let skipped = 0;
+    for (const row of rows) {
+      const reading = schema.safeParse(row);
+      if (!reading.success) {
+        skipped++;
+        this.skip(`${name}: unreadable ${fieldAtFault(reading.error)}`);
+        continue;
+      }
+      const reason = whyHidden?.(reading.data);
+      if (reason) count(this.recordsHidden, `${name}: ${reason}`);
+      else records.push(reading.data);
+    }
+    this.recordsRead += records.length;
+    return { records, skipped };
+  }
+
+  skip(cause: string): void {
+    count(this.recordsSkipped, cause);
+  }
+
+  totals(): Pick<SourceHealth, 'recordsRead' | 'recordsHidden' | 'recordsSkipped'> {
+    const { recordsRead, recordsHidden, recordsSkipped } = this;
+    return structuredClone({ recordsRead, recordsHidden, recordsSkipped });
+  }
+}
