@@ -2,7 +2,7 @@ import type { Listing, Outcome } from './source';
 
 import { setImmediate } from 'node:timers/promises';
 
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, sumBy, uniqBy } from 'es-toolkit';
 
 import { SourceUnavailable } from './source';
 
@@ -32,8 +32,19 @@ export const keepOutcomes = (listings: Listing[], wanted: (outcome: Outcome) => 
 export const settledSince = (listings: Listing[], since: number): Listing[] =>
   keepOutcomes(listings, ({ settledAt }) => settledAt !== null && Date.parse(settledAt) >= since);
 
+/** Null if the source showed nothing of the event, which is not the same as showing what could not be read. */
+export function wholeEvent(eventId: string, parts: Harvest[]): Listing | null {
+  const event = mergeListings(parts.flatMap(({ listings }) => listings)).find(({ id }) => id === eventId);
+  if (event) return { ...event, outcomes: uniqBy(event.outcomes, ({ id }) => id) };
+  if (parts.some(({ skipped }) => skipped > 0)) throw new SourceUnavailable('The event was unreadable.', 60);
+  return null;
+}
+
 /** Reads a page of events without holding up the event loop. An event with nothing to show is left out. */
-export async function harvestEvents(rows: unknown[], readEvent: (row: unknown) => Harvest): Promise<Harvest> {
+export async function harvestEvents(
+  rows: unknown[],
+  readEvent: (row: unknown) => Harvest | Promise<Harvest>,
+): Promise<Harvest> {
   const harvest: Harvest = { listings: [], skipped: 0 };
   let sliceEnd = 0;
   for (const row of rows) {
@@ -41,7 +52,7 @@ export async function harvestEvents(rows: unknown[], readEvent: (row: unknown) =
       await setImmediate();
       sliceEnd = performance.now() + SLICE;
     }
-    const { listings, skipped } = readEvent(row);
+    const { listings, skipped } = await readEvent(row);
     harvest.listings.push(...listings.filter(({ outcomes }) => outcomes.length > 0));
     harvest.skipped += skipped;
   }

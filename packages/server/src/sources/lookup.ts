@@ -10,6 +10,7 @@ import { mergeListings } from './listings';
 /** A key in neither list came back unreadable, or could not be asked about. */
 export interface Findings {
   listings: Listing[];
+  /** Not there, or there only as something that readers are never shown, such as a placeholder. */
   absent: string[];
 }
 

@@ -90,3 +90,5 @@ export interface Source {
   /** Abandons queued and running requests. */
   close: () => Promise<void>;
 }
+
+export type SourceCatalogue = Pick<Source, 'crawlOpen' | 'crawlSettled' | 'settledEvents' | 'event' | 'questions'>;

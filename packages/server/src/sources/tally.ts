@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 import type { SourceHealth } from './source';
 
+import { SourceUnavailable } from './source';
+
 /** One sort of source record: how to read it, and why a readable one may still not be for readers. */
 export interface RecordKind<Item> {
   name: string;
@@ -28,6 +30,7 @@ export class Tally {
 
   read<Item>({ name, schema, whyHidden }: RecordKind<Item>, rows: unknown[]) {
     const records: Item[] = [];
+    const hidden: Item[] = [];
     let skipped = 0;
     for (const row of rows) {
       const reading = schema.safeParse(row);
@@ -38,10 +41,17 @@ export class Tally {
       }
       const reason = whyHidden?.(reading.data);
       if (reason) count(this.recordsHidden, `${name}: ${reason}`);
-      else records.push(reading.data);
+      (reason ? hidden : records).push(reading.data);
     }
     this.recordsRead += records.length;
-    return { records, skipped };
+    return { records, hidden, skipped };
+  }
+
+  /** For a list that readers are shown, which must not pass for empty when none of it could be read. */
+  readSome<Item>(kind: RecordKind<Item>, rows: unknown[]): Item[] {
+    const { records, skipped } = this.read(kind, rows);
+    if (records.length === 0 && skipped > 1) throw new SourceUnavailable(`No ${kind.name} was readable.`, 60);
+    return records;
   }
 
   skip(cause: string): void {

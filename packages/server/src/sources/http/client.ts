@@ -1,7 +1,7 @@
 import type { Clock, Instant } from '@foreword/domain/time';
-import type { z } from 'zod';
 import type { SourcePace } from '../pace';
 import type { SourceHealth } from '../source';
+import type { Call } from './call';
 import type { Lane } from './limiter';
 
 import { setMaxListeners } from 'node:events';
@@ -16,14 +16,6 @@ import { describeFailure, RequestRefused } from './failures';
 import { createLimiter } from './limiter';
 import { createTransport, FailedStatus } from './transport';
 
-/** One GET and the shape of its answer. A list in the query repeats its key. */
-export interface Call<Body> {
-  host: string;
-  path: string;
-  query: Record<string, string | number | boolean | readonly string[] | undefined>;
-  answer: z.ZodType<Body>;
-}
-
 /** Where a request waits. A batch has done its waiting while it filled, and brings the turn that it was given. */
 export interface Ticket {
   lane: Lane;
@@ -32,14 +24,6 @@ export interface Ticket {
 
 export type Answer<Body> = Body & { fetchedAt: Instant };
 export type Client = ReturnType<typeof createClient>;
-
-function addressOf({ host, path, query }: Call<unknown>): string {
-  const url = new URL(host.replace(/\/$/, '') + path);
-  for (const [name, values] of Object.entries(query)) {
-    for (const value of [values ?? []].flat()) url.searchParams.append(name, String(value));
-  }
-  return url.href;
-}
 
 /** The one way to a source: paced, coalesced, and backing off from each of its hosts separately. */
 export function createClient(clock: Clock, pace: SourcePace) {
@@ -70,7 +54,7 @@ export function createClient(clock: Clock, pace: SourcePace) {
     if (backOffFrom(host).remaining > 0) await waitToSend(host, { lane });
   }
 
-  async function send<Body>(url: string, { host, answer }: Call<Body>, lane: Lane): Promise<Answer<Body>> {
+  async function send<Body>({ host, url, answer }: Call<Body>, lane: Lane): Promise<Answer<Body>> {
     const backOff = backOffFrom(host);
     // Dated by its start, a slow answer never passes for newer than one that overtook it.
     const fetchedAt = toInstant(clock.now());
@@ -92,10 +76,10 @@ export function createClient(clock: Clock, pace: SourcePace) {
     }
   }
 
-  async function sendInTurn<Body>(url: string, call: Call<Body>, { lane, turn }: Ticket): Promise<Answer<Body>> {
+  async function sendInTurn<Body>(call: Call<Body>, { lane, turn }: Ticket): Promise<Answer<Body>> {
     const attempt = async (number: number) => {
       await waitToSend(call.host, number === 1 ? { lane, turn } : { lane });
-      return send(url, call, lane);
+      return send(call, lane);
     };
     try {
       return await pRetry(attempt, {
@@ -112,10 +96,9 @@ export function createClient(clock: Clock, pace: SourcePace) {
   }
 
   function get<Body>(call: Call<Body>, ticket: Ticket): Promise<Answer<Body>> {
-    const url = addressOf(call);
-    const key = `${ticket.lane} ${url}`;
+    const key = `${ticket.lane} ${call.url}`;
     const shared = underWay.get(key) as Promise<Answer<Body>> | undefined;
-    const answer = shared ?? sendInTurn(url, call, ticket).finally(() => underWay.delete(key));
+    const answer = shared ?? sendInTurn(call, ticket).finally(() => underWay.delete(key));
     underWay.set(key, answer);
     return answer;
   }

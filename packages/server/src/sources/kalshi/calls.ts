@@ -1,10 +1,9 @@
-import type { Call } from '../http/client';
+import type { Query } from '../http/call';
 
 import { z } from 'zod';
 
+import { callOn } from '../http/call';
 import { cursorField, optionalRowsField, rowsField, timeField } from '../normalise/fields';
-
-type Query = Call<unknown>['query'];
 
 const seriesList = z.object({ series: rowsField.nullable() });
 const eventPage = z.object({ events: rowsField, cursor: cursorField });
@@ -22,7 +21,7 @@ export type Calls = ReturnType<typeof callsTo>;
 
 /** Every call that is made to Kalshi. */
 export function callsTo(host: string) {
-  const call = <Body>(path: string, query: Query, answer: z.ZodType<Body>) => ({ host, path, query, answer });
+  const call = callOn(host);
   return {
     series: (query: Query) => call('/series', query, seriesList),
     events: (query: Query) => call('/events', { limit: 200, ...query }, eventPage),

@@ -1,24 +1,23 @@
+import type { Context } from '../context';
 import type { Ticket } from '../http/client';
 import type { Findings } from '../lookup';
-import type { Listing, Source } from '../source';
-import type { Context } from './context';
-import type { EventReader } from './events';
-
-import { uniqBy } from 'es-toolkit';
+import type { Listing, SourceCatalogue } from '../source';
+import type { Calls } from './calls';
+import type { PageReader } from './page-reader';
 
 import { nullIfNotFound } from '../http/failures';
 import { pagesOf } from '../http/pages';
-import { mergeListings, settledSince, vouchFor } from '../listings';
+import { settledSince, vouchFor, wholeEvent } from '../listings';
 import { absentFrom, createLookup, keyOf } from '../lookup';
 import { toSeconds } from '../normalise/fields';
-import { SourceUnavailable } from '../source';
 
 const TICKERS_PER_LOOKUP = 200;
 const SETTLED_EVENTS_SHOWN = 20;
 
-type Catalogue = Pick<Source, 'crawlOpen' | 'crawlSettled' | 'settledEvents' | 'event' | 'questions'>;
-
-export function createCatalogue({ calls, client }: Context, { readEvents, readMarkets }: EventReader): Catalogue {
+export function createCatalogue(
+  { calls, client }: Context<Calls>,
+  { readEvents, readMarkets }: PageReader,
+): SourceCatalogue {
   async function openPage(cursor: string | undefined) {
     const lane = 'background';
     const page = await client.get(calls.events({ status: 'open', with_nested_markets: true, cursor }), { lane });
@@ -36,17 +35,20 @@ export function createCatalogue({ calls, client }: Context, { readEvents, readMa
   async function find(tickers: string[], ticket: Ticket): Promise<Findings> {
     const { lane } = ticket;
     const live = await client.get(calls.markets({ tickers: tickers.join() }), ticket);
-    const { listings } = await readMarkets(live, lane);
+    const { listings, hidden } = await readMarkets(live, lane);
     const notLive = absentFrom(live.markets, 'ticker', tickers);
-    if (notLive.length === 0) return { listings, absent: [] };
+    if (notLive.length === 0) return { listings, absent: hidden };
 
     try {
       const archive = await client.get(calls.archivedMarkets({ tickers: notLive.join() }), { lane });
       const archived = await readMarkets(archive, lane);
-      return { listings: [...listings, ...archived.listings], absent: absentFrom(archive.markets, 'ticker', notLive) };
+      return {
+        listings: [...listings, ...archived.listings],
+        absent: [...hidden, ...archived.hidden, ...absentFrom(archive.markets, 'ticker', notLive)],
+      };
     } catch {
       // What was found stands, though the archive could not be asked about the rest.
-      return { listings, absent: [] };
+      return { listings, absent: hidden };
     }
   }
 
@@ -60,10 +62,7 @@ export function createCatalogue({ calls, client }: Context, { readEvents, readMa
     const archive = pagesOf((cursor) => client.get(calls.archivedMarkets({ event_ticker: ticker, cursor }), { lane }));
     for await (const page of archive) parts.push(await readMarkets(page, lane));
 
-    const [listing] = mergeListings(parts.flatMap(({ listings }) => listings));
-    if (listing) return { ...listing, outcomes: uniqBy(listing.outcomes, ({ id }) => id) };
-    if (parts.some(({ skipped }) => skipped > 0)) throw new SourceUnavailable('The event was unreadable.', 60);
-    return null;
+    return wholeEvent(eventId, parts);
   }
 
   return {

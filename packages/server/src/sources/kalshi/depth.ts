@@ -1,5 +1,6 @@
+import type { Context } from '../context';
 import type { Source } from '../source';
-import type { Context } from './context';
+import type { Calls } from './calls';
 
 import { z } from 'zod';
 
@@ -22,7 +23,7 @@ const BOOK = recordKind(
   z.object({ ticker: z.string(), orderbook_fp: z.object({ yes_dollars: sideSchema, no_dollars: sideSchema }) }),
 );
 
-export function createDepth({ calls, client, tally }: Context): Source['depth'] {
+export function createDepth({ calls, client, tally }: Context<Calls>): Source['depth'] {
   const bookOf = batched(client, { lane: 'ladders', size: BOOKS_PER_REQUEST }, async (tickers, ticket) => {
     const { orderbooks, fetchedAt } = await client.get(calls.books(tickers), ticket);
     const { records } = tally.read(BOOK, orderbooks);

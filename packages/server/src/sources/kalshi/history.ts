@@ -1,6 +1,7 @@
+import type { Context } from '../context';
 import type { Quote } from '../normalise/price-line';
 import type { Outcome, Source, Span } from '../source';
-import type { Context } from './context';
+import type { Calls } from './calls';
 
 import { minBy } from 'es-toolkit';
 import { z } from 'zod';
@@ -35,7 +36,7 @@ function toQuotes(candles: z.infer<typeof candleSchema>[], { from, to }: Span): 
   return quotes.filter((quote): quote is Quote => quote.price !== null);
 }
 
-export function createHistory({ calls, client, tally }: Context): Source['history'] {
+export function createHistory({ calls, client, tally }: Context<Calls>): Source['history'] {
   const lane = 'reader';
 
   async function isArchived({ settledAt }: Outcome): Promise<boolean> {
@@ -53,7 +54,7 @@ export function createHistory({ calls, client, tally }: Context): Source['histor
     };
     const candlesOf = (await isArchived(question)) ? calls.archivedCandles : calls.candles;
     const { candlesticks, fetchedAt } = await client.get(candlesOf(keyOf(question.id), query), { lane });
-    const quotes = toQuotes(tally.read(CANDLE, candlesticks).records, span);
+    const quotes = toQuotes(tally.readSome(CANDLE, candlesticks), span);
     return { items: toPriceLine(question, quotes, span), nextCursor: null, fetchedAt };
   };
 }

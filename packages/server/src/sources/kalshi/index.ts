@@ -7,8 +7,8 @@ import { Tally } from '../tally';
 import { callsTo } from './calls';
 import { createCatalogue } from './catalogue';
 import { createDepth } from './depth';
-import { createEventReader } from './events';
 import { createHistory } from './history';
+import { createPageReader } from './page-reader';
 import { createSeriesDirectory } from './series';
 import { createTrades } from './trades';
 
@@ -17,19 +17,19 @@ export function createKalshi({ url, clock, pace }: { url: string; clock: Clock; 
   const tally = new Tally();
   const context = { calls: callsTo(url), client, clock, tally };
   const directory = createSeriesDirectory(context);
-  const events = createEventReader(context, directory);
+  const reader = createPageReader(context, directory);
 
   return {
     name: 'kalshi',
     series: directory.list,
-    ...createCatalogue(context, events),
+    ...createCatalogue(context, reader),
     depth: createDepth(context),
     trades: createTrades(context),
     history: createHistory(context),
     health: () => ({ ...client.health(), ...tally.totals() }),
     reset: () => {
       client.reset();
-      events.forget();
+      reader.forget();
     },
     close: client.close,
   };

@@ -1,7 +1,8 @@
 import type { Category } from '@foreword/domain/market';
+import type { Context } from '../context';
 import type { Lane } from '../http/limiter';
 import type { SeriesListing } from '../source';
-import type { Context } from './context';
+import type { Calls } from './calls';
 
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
@@ -23,7 +24,7 @@ const SERIES = recordKind('series', z.object({ ticker: keyField('kalshi'), title
 export type SeriesDirectory = ReturnType<typeof createSeriesDirectory>;
 
 /** Every series' title and category. The whole list is some 20 MB, so it is read once and then only its changes. */
-export function createSeriesDirectory({ calls, client, clock, tally }: Context) {
+export function createSeriesDirectory({ calls, client, clock, tally }: Context<Calls>) {
   const known = new LRUCache<string, { title: string; category: Category }>({
     maxSize: MAX_SERIES,
     sizeCalculation: () => 1,
@@ -38,7 +39,7 @@ export function createSeriesDirectory({ calls, client, clock, tally }: Context) 
     const { series, fetchedAt } = await client.get(calls.series({ min_updated_ts: changedSince }), { lane });
     // Callers who shared the request need not each read it.
     if (readAt === Date.parse(fetchedAt)) return;
-    for (const { ticker, title, category } of tally.read(SERIES, series ?? []).records) {
+    for (const { ticker, title, category } of tally.readSome(SERIES, series ?? [])) {
       known.set(ticker, { title: plainLine(title), category: toCategory(category) });
     }
     readAt = Date.parse(fetchedAt);

@@ -1,5 +1,6 @@
+import type { Context } from '../context';
 import type { Source } from '../source';
-import type { Context } from './context';
+import type { Calls } from './calls';
 
 import { z } from 'zod';
 
@@ -32,11 +33,11 @@ const TRADE = recordKind(
     }),
 );
 
-export function createTrades({ calls, client, tally }: Context): Source['trades'] {
+export function createTrades({ calls, client, tally }: Context<Calls>): Source['trades'] {
   return async (question, { since, cursor }) => {
     const call = calls.trades({ ticker: keyOf(question.id), min_ts: toSeconds(since), cursor });
     const page = await client.get(call, { lane: 'reader' }).catch(blameCursor(cursor));
-    const trades = tally.read(TRADE, page.trades).records.map((trade) => ({
+    const trades = tally.readSome(TRADE, page.trades).map((trade) => ({
       id: trade.trade_id,
       questionId: question.id,
       side: trade.side,

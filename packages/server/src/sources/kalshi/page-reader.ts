@@ -1,8 +1,9 @@
 import type { Instant } from '@foreword/domain/time';
+import type { Context } from '../context';
 import type { Answer } from '../http/client';
 import type { Lane } from '../http/limiter';
 import type { Harvest, Heading } from '../listings';
-import type { Context } from './context';
+import type { Calls } from './calls';
 import type { Market } from './market';
 import type { SeriesDirectory } from './series';
 
@@ -39,10 +40,10 @@ function toListing(heading: Heading, markets: Market[], fetchedAt: Instant) {
   return { ...heading, title, seriesTitle: heading.seriesTitle || title, outcomes };
 }
 
-export type EventReader = ReturnType<typeof createEventReader>;
+export type PageReader = ReturnType<typeof createPageReader>;
 
 /** Turns pages into listings. A market names only its event, and an event only its series, so both are remembered. */
-export function createEventReader({ calls, client, tally }: Context, directory: SeriesDirectory) {
+export function createPageReader({ calls, client, tally }: Context<Calls>, directory: SeriesDirectory) {
   const headings = new LRUCache<string, Heading>({ max: MAX_HEADINGS });
 
   function rememberHeading(event: z.infer<typeof eventSchema>): Heading {
@@ -69,8 +70,8 @@ export function createEventReader({ calls, client, tally }: Context, directory: 
     });
   }
 
-  async function readMarkets({ markets, fetchedAt }: Answer<{ markets: unknown[] }>, lane: Lane): Promise<Harvest> {
-    const { records, skipped } = tally.read(MARKET, markets);
+  async function readMarkets({ markets, fetchedAt }: Answer<{ markets: unknown[] }>, lane: Lane) {
+    const { records, hidden, skipped } = tally.read(MARKET, markets);
     const strangers = uniq(records.map((market) => market.event_ticker)).filter((ticker) => !headings.get(ticker));
     for (const tickers of chunk(strangers, EVENTS_PER_REQUEST)) {
       await readEvents(await client.get(calls.events({ tickers: tickers.join() }), { lane }), lane);
@@ -81,7 +82,11 @@ export function createEventReader({ calls, client, tally }: Context, directory: 
       if (!heading) tally.skip('market: no readable event');
       return heading ? toListing(heading, [market], fetchedAt) : [];
     });
-    return { listings: mergeListings(listings), skipped: skipped + records.length - listings.length };
+    return {
+      listings: mergeListings(listings),
+      hidden: hidden.map(({ ticker }) => ticker),
+      skipped: skipped + records.length - listings.length,
+    };
   }
 
   return {
