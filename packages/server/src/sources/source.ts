@@ -7,6 +7,9 @@ export type Outcome = Omit<Question, 'eventId' | 'seriesId' | 'source' | 'catego
   totalVolume: number;
 };
 
+/** A question that is known to exist. Asked for the book or trades of any other, sources answer with none. */
+export type ConfirmedQuestion = Pick<Question, 'id' | 'status' | 'yesPrice' | 'settledAt' | 'fetchedAt'>;
+
 export type SeriesListing = Pick<Series, 'id' | 'title' | 'category' | 'fetchedAt'>;
 
 /** An event as a source lists it, with its series and the outcomes that came with it. */
@@ -77,12 +80,11 @@ export interface Source {
   /** Questions by id, archive included. Never rejects: an id in neither list could not be asked about or read. */
   questions: (ids: string[], urgency: Urgency) => Promise<{ found: Listing[]; missing: string[] }>;
 
-  // These three take a question that the caller has confirmed, since sources answer an unknown id with an empty body.
-  depth: (question: Outcome) => Promise<Depth>;
+  depth: (question: ConfirmedQuestion) => Promise<Depth>;
   /** One source page of both sides, newest first, none older than `since`. */
-  trades: (question: Outcome, page: { since: number; cursor?: string }) => Promise<Page<Trade>>;
+  trades: (question: ConfirmedQuestion, page: { since: number; cursor?: string }) => Promise<Page<Trade>>;
   /** Oldest first, at a step that suits the span, led by the price that stood at `from` where there was one. */
-  history: (question: Outcome, span: Span) => Promise<Page<PricePoint>>;
+  history: (question: ConfirmedQuestion, span: Span) => Promise<Page<PricePoint>>;
 
   health: () => SourceHealth;
   /** Forgets what the adapter remembers and ends any back-off, so that the next call asks the source. */

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import type { Quote } from '../normalise/price-line';
-import type { Outcome, Source, Span } from '../source';
+import type { ConfirmedQuestion, Source, Span } from '../source';
 import type { Calls } from './calls';
 
 import { minBy } from 'es-toolkit';
@@ -39,7 +39,7 @@ function toQuotes(candles: z.infer<typeof candleSchema>[], { from, to }: Span): 
 export function createHistory({ calls, client, tally }: Context<Calls>): Source['history'] {
   const lane = 'reader';
 
-  async function isArchived({ settledAt }: Outcome): Promise<boolean> {
+  async function isArchived({ settledAt }: ConfirmedQuestion): Promise<boolean> {
     if (settledAt === null) return false;
     const { market_settled_ts: cutoff } = await client.get(calls.archiveCutoff(), { lane });
     return cutoff !== null && settledAt < cutoff;

@@ -1,5 +1,5 @@
 import type { PricePoint } from '@foreword/domain/market';
-import type { Outcome, Span } from '../source';
+import type { ConfirmedQuestion, Span } from '../source';
 
 import { sortBy } from 'es-toolkit';
 
@@ -14,7 +14,7 @@ export interface Quote {
 }
 
 /** The price that stood when the span began, then the last of each step, and an open question's current price. */
-export function toPriceLine(question: Outcome, quotes: Quote[], { from, to }: Span): PricePoint[] {
+export function toPriceLine(question: ConfirmedQuestion, quotes: Quote[], { from, to }: Span): PricePoint[] {
   const known = sortBy(quotes, ['time']).filter(({ time }) => time <= to);
   const latest = known.at(-1);
   const confirmedAt = Math.min(Date.parse(question.fetchedAt), to);

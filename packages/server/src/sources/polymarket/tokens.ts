@@ -1,11 +1,11 @@
-import type { Outcome, SourceCatalogue } from '../source';
+import type { ConfirmedQuestion, SourceCatalogue } from '../source';
 import type { PageReader, Tokens } from './page-reader';
 
 import { keyOf } from '../lookup';
 import { SourceUnavailable } from '../source';
 
 /** Books, trades and prices go by a market's condition and tokens, which never leave the adapter. */
-export type TokensFor = (question: Outcome) => Promise<Tokens>;
+export type TokensFor = (question: ConfirmedQuestion) => Promise<Tokens>;
 
 export function createTokensFor({ knownTokens }: PageReader, { questions }: SourceCatalogue): TokensFor {
   return async ({ id }) => {
