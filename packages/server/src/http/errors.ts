@@ -1,0 +1,34 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Log } from '../log';
+
+import { STATUS_CODES } from 'node:http';
+
+import { TimeoutError } from 'p-timeout';
+import { ZodError } from 'zod';
+
+import { badCursor, Refusal } from '../calls/refusals';
+import { CursorRefused, SourceUnavailable } from '../sources/source';
+
+const SOURCE_DOWN = 'The source of this market data cannot be reached just now.';
+
+function toRefusal(error: unknown): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error instanceof CursorRefused) return badCursor();
+  if (error instanceof SourceUnavailable) return new Refusal(503, SOURCE_DOWN, error.retryAfterSeconds);
+  if (error instanceof TimeoutError) return new Refusal(503, SOURCE_DOWN, 5);
+  if (error instanceof ZodError) {
+    const [fault] = error.issues;
+    return new Refusal(400, `${String(fault?.path[0])}: ${fault?.message}`);
+  }
+}
+
+export function refuse(reply: FastifyReply, { status, message, retryAfterSeconds }: Refusal) {
+  if (retryAfterSeconds !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterSeconds)));
+  void reply.code(status).header('cache-control', 'no-store').send({ error: STATUS_CODES[status], message });
+}
+
+export const errorHandler = (log: Log) => (err: unknown, request: FastifyRequest, reply: FastifyReply) => {
+  const refusal = toRefusal(err);
+  if (!refusal) log.error({ err, route: request.routeOptions.url }, 'Request failed');
+  refuse(reply, refusal ?? new Refusal(500, 'Something went wrong on the server.'));
+};

@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+import type { Parts } from '../parts';
+
+import { once } from 'es-toolkit';
+
+import { SECOND } from '@foreword/domain/time';
+import { requireCatalogue } from '../calls/refusals';
+import { openApiDocument } from './openapi';
+import { prepareAnswer, sendAnswer } from './readyAnswer';
+
+const UNLIMITED = { config: { rateLimit: false } } as const;
+
+function health({ sources, store, clock }: Parts) {
+  const secondsSince = (time?: number) => (time === undefined ? null : Math.round((clock.now() - time) / SECOND));
+  const reports = sources.map((source) => ({
+    name: source.name,
+    ...source.health(),
+    catalogueAgeSeconds: secondsSince(store.crawledAt.get(source.name)),
+    vaultAgeSeconds: secondsSince(store.sweptAt.get(source.name)),
+  }));
+  return {
+    status: reports.some(({ state }) => state === 'down') ? 'degraded' : 'ok',
+    ready: store.isReady,
+    questions: { catalogue: store.catalogue.questionCount, vault: store.vault.size },
+    sources: Object.fromEntries(reports.map(({ name, ...report }) => [name, report])),
+  };
+}
+
+export function addOperatorRoutes(app: FastifyInstance, parts: Parts) {
+  app.get('/health', UNLIMITED, (_request, reply) => reply.header('cache-control', 'no-store').send(health(parts)));
+
+  app.get('/ready', UNLIMITED, (_request, reply) => {
+    requireCatalogue(parts.store);
+    return reply.header('cache-control', 'no-store').send({ ready: true });
+  });
+
+  const document = once(() => prepareAnswer(openApiDocument(), 3600));
+  app.get('/openapi.json', async (request, reply) => sendAnswer(request, reply, await document()));
+}

@@ -1,0 +1,58 @@
+import type { Clock } from '@foreword/domain/time';
+import type { Log } from './log';
+import type { Pace } from './pace';
+import type { Settings } from './settings';
+
+import { once } from 'es-toolkit';
+import PQueue from 'p-queue';
+
+import { listen } from './http/listen';
+import { createLog } from './log';
+import { openSources } from './sources';
+import { loadSnapshot } from './store/snapshot';
+import { Store } from './store/store';
+import { startUpkeep } from './upkeep/upkeep';
+
+export interface Server {
+  url: string;
+  /** Drops cached answers and asks the sources everything again. Resolves once what they said is being served. */
+  refresh: () => Promise<void>;
+  /** Answers the requests in hand, then writes the snapshot. */
+  close: () => Promise<void>;
+}
+
+async function openStore({ dataDir, sources }: Settings, clock: Clock, log: Log): Promise<Store> {
+  try {
+    return await loadSnapshot(new Store(clock), dataDir, sources);
+  } catch (err) {
+    if ((err as NodeJS.ErrnoException).code !== 'ENOENT') log.warn({ err }, 'Discarded an unreadable snapshot');
+    return new Store(clock);
+  }
+}
+
+/** Resolves once the server is listening. Without a snapshot, the catalogue then fills in the background. */
+export async function startServer(options: { settings: Settings; clock: Clock; pace: Pace }): Promise<Server> {
+  const { settings, clock, pace } = options;
+  const log = createLog(settings.logLevel);
+  const store = await openStore(settings, clock, log);
+  const sources = openSources({ settings, clock, pace: pace.source });
+  const parts = { settings, clock, pace, log, sources, store };
+
+  const http = await listen(parts);
+  const upkeep = startUpkeep(parts);
+  log.info({ url: http.url, sources: settings.sources }, 'Listening');
+
+  const refreshes = new PQueue({ concurrency: 1 });
+  return {
+    url: http.url,
+    refresh: () =>
+      refreshes.add(async () => {
+        await upkeep.startOver();
+        http.forgetAnswers();
+      }),
+    close: once(async () => {
+      await Promise.all([http.close(), upkeep.stop(), ...sources.map((source) => source.close())]);
+      log.info('Stopped');
+    }),
+  };
+}
