@@ -51,7 +51,10 @@ export async function startServer(options: { settings: Settings; clock: Clock; p
         http.forgetAnswers();
       }),
     close: once(async () => {
-      await Promise.all([http.close(), upkeep.stop(), ...sources.map((source) => source.close())]);
+      const stopped = upkeep.stop();
+      await http.close();
+      // Closing the sources frees any job that is waiting for one.
+      await Promise.all([stopped, ...sources.map((source) => source.close())]);
       log.info('Stopped');
     }),
   };

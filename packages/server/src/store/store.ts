@@ -20,9 +20,11 @@ export class Store {
   /** When each source's last complete sweep for settled questions began. */
   readonly sweptAt = new Map<SourceName, number>();
   edition: Edition;
+  private readonly openedAt: number;
   private readonly lastUpdates = new LRUCache<string, Instant>({ max: 10_000 });
 
   constructor(private readonly clock: Clock) {
+    this.openedAt = clock.now();
     this.vault = new Vault(clock);
     this.edition = createEdition(this, clock.now());
   }
@@ -33,7 +35,7 @@ export class Store {
 
   /** How old a list is that draws on every source. */
   oldest(times: 'crawledAt' | 'sweptAt'): Instant {
-    return toInstant(Math.min(this.clock.now(), ...this[times].values()));
+    return toInstant(this[times].size > 0 ? Math.min(...this[times].values()) : this.openedAt);
   }
 
   question(id: string): Question | undefined {

@@ -1,10 +1,12 @@
 import type { Log } from '../log';
 
+const MAX_DOUBLINGS = 3;
+
 interface JobOptions {
   work: (signal: AbortSignal) => Promise<void>;
   /** The rest after a run that succeeded. */
   every: number;
-  /** The rest after a run that failed. */
+  /** The rest after a run that failed. It doubles while runs keep failing. */
   retryAfter: number;
   log: Log;
 }
@@ -13,6 +15,7 @@ interface JobOptions {
 export class Job {
   private controller = new AbortController();
   private running = Promise.resolve();
+  private failures = 0;
   private isStopped = false;
   private timer?: NodeJS.Timeout;
 
@@ -49,11 +52,12 @@ export class Job {
       await work(signal);
       signal.throwIfAborted();
       log.info({ ms: Math.round(performance.now() - start) }, 'Job finished');
+      this.failures = 0;
       this.runIn(every);
     } catch (err) {
       if (signal.aborted) return;
       log.warn({ err }, 'Job failed');
-      this.runIn(Math.min(retryAfter, every));
+      this.runIn(Math.min(retryAfter * 2 ** Math.min(this.failures++, MAX_DOUBLINGS), every));
     }
   }
 }

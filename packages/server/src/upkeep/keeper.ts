@@ -1,5 +1,6 @@
 import type { Clock } from '@foreword/domain/time';
 import type { Source } from '../sources/source';
+import type { EventSummary } from '../store/events';
 import type { Store } from '../store/store';
 
 import { setImmediate } from 'node:timers/promises';
@@ -7,11 +8,17 @@ import { setImmediate } from 'node:timers/promises';
 import { chunk, difference } from 'es-toolkit';
 
 import { splitMarketId } from '@foreword/domain/market';
+import { DAY, toInstant } from '@foreword/domain/time';
 import { busiestFirst, isOpen } from '../store/events';
 import { lobbySections } from '../store/lobby';
 
 const IDS_PER_CHECK = 200;
 const BUSY = { questions: 1000, perLobbySection: 50, perEvent: 10 };
+const WAIT_FOR_A_RESULT = 90 * DAY;
+
+/** Some events never get a result. Once dropped, they are still found by id. */
+const isOver = ({ status, closeTime }: EventSummary, now: number) =>
+  status === 'settled' || (status === 'closed' && (closeTime ?? '') < toInstant(now - WAIT_FOR_A_RESULT));
 
 /** Lets waiting requests be answered between one item and the next. */
 async function gently<Item>(items: Item[], signal: AbortSignal, handle: (item: Item) => void) {
@@ -50,7 +57,7 @@ export class Keeper {
 
     const unlistedEvents = () => [...unlisted].flatMap((id) => store.catalogue.event(id) ?? []);
     await this.check([...absent, ...unlistedEvents().flatMap(({ questionIds }) => questionIds)], signal);
-    for (const event of unlistedEvents()) if (event.status === 'settled') store.catalogue.removeEvent(event);
+    for (const event of unlistedEvents()) if (isOver(event, start)) store.catalogue.removeEvent(event);
 
     store.listedSeries.set(source.name, await source.series());
     store.crawledAt.set(source.name, start);

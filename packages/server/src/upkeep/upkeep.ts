@@ -40,7 +40,8 @@ function jobsFor(source: Source, { store, clock, pace, log }: Parts, onFirstFill
   void crawl.run();
   void sweep.run();
   prices.runIn(pace.pricesEvery);
-  audit.runIn(pace.auditEvery);
+  // Well short of its interval, or a server that restarts daily would never audit.
+  audit.runIn(pace.auditEvery / 24);
 
   return {
     startOver() {
