@@ -1,0 +1,11 @@
+import { strings } from '../../strings';
+import { PageHeader } from '../../ui/headers';
+import { Screen } from '../../ui/Screen';
+
+export function TagsScreen() {
+  return (
+    <Screen>
+      <PageHeader title={strings.common.appName} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+type OfQuestion = { questionId: string };
+
+/** These open inside the Programmes tab from there, and over the tabs from anywhere else. */
+type CatalogueRoutes = {
+  Series: { seriesId: string; title: string };
+  Event: { eventId: string };
+};
+
+export type ProgrammesRoutes = CatalogueRoutes & { AllSeries: undefined };
+
+export type TabRoutes = {
+  Lobby: undefined;
+  Programmes: NavigatorScreenParams<ProgrammesRoutes> | undefined;
+  Vault: undefined;
+  Dossiers: undefined;
+  Reckoning: undefined;
+};
+
+export type RootRoutes = CatalogueRoutes & {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Question: OfQuestion;
+  Depth: OfQuestion;
+  Tape: OfQuestion;
+  Dossier: OfQuestion;
+  /** The dossiers behind a figure. */
+  DossierSelection: { title: string; questionIds: string[] };
+  Settings: undefined;
+  Tags: undefined;
+  Licences: undefined;
+};
+
+export interface ScreenProps<Name extends keyof RootRoutes> {
+  route: Pick<RouteProp<RootRoutes, Name>, 'params'>;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootRoutes {}
+  }
+}

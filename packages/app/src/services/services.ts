@@ -1,0 +1,45 @@
+import type { Ports } from '../ports';
+
+import { createNavigationContainerRef } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
+
+import { createDossierStore } from '../dossiers/store';
+import { createDateFormats } from '../format/dates';
+import { createMarketService } from '../market/service';
+import { createPreferenceStore } from '../preferences/store';
+
+/** The ports, and the stores that stand on them. An entry point makes these once and hands them to `App`. */
+export function createServices(ports: Ports) {
+  const { storage, files, clock } = ports;
+  const preferences = createPreferenceStore(storage.dossiers);
+  const dossiers = createDossierStore({ storage: storage.dossiers, files, clock });
+  const market = createMarketService(ports, preferences);
+
+  async function emptyScratch() {
+    for (const { name } of await files.list('scratch')) await files.remove({ folder: 'scratch', name });
+  }
+
+  return {
+    ...ports,
+    preferences,
+    dossiers,
+    market,
+    dates: createDateFormats(clock),
+    navigation: createNavigationContainerRef(),
+
+    /** What the first screen needs. */
+    start: () => {
+      market.start();
+      void preferences.load();
+    },
+
+    /** What can wait until it is on the screen. */
+    startAfterFirstPaint: () => {
+      // A failure shows through the store's status.
+      dossiers.load().catch(noop);
+      emptyScratch().catch(noop);
+    },
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
