@@ -1,0 +1,22 @@
+import { build, preview } from 'vite';
+
+import { browserBundleConfig, browserHostConfig } from './viteConfig';
+
+/** A production build of the browser host, for tests and benchmarks. */
+export async function buildBrowserHost(outDir: string) {
+  await build({
+    ...browserBundleConfig(),
+    logLevel: 'error',
+    build: { outDir, emptyOutDir: true, reportCompressedSize: false },
+  });
+}
+
+export async function serveBuiltHost(outDir: string, standIn: { serverUrl: string; controlUrl: string }) {
+  const server = await preview({
+    ...browserHostConfig(standIn),
+    logLevel: 'silent',
+    build: { outDir },
+    preview: { port: 0 },
+  });
+  return { url: server.resolvedUrls!.local[0]!, close: () => server.close() };
+}
