@@ -7,7 +7,7 @@ export interface SourcePace {
   queueLimit: number;
   /** For a whole answer, body included. */
   timeout: number;
-  /** Bytes, both before and after decompression. */
+  /** Bytes, after decompression. */
   bodyLimit: number;
   /** Further attempts at a background request. A reader's is tried once. */
   retries: number;

@@ -1,5 +1,6 @@
-import type { z } from 'zod';
 import type { SourceHealth } from './source';
+
+import { z } from 'zod';
 
 import { SourceUnavailable } from './source';
 
@@ -14,7 +15,7 @@ export const recordKind = <Item>(
   name: string,
   schema: z.ZodType<Item>,
   whyHidden?: RecordKind<Item>['whyHidden'],
-): RecordKind<Item> => ({ name, schema, whyHidden });
+): RecordKind<Item> => ({ name, schema: z.compile(schema), whyHidden });
 
 const fieldAtFault = ({ issues }: z.ZodError) => issues[0]?.path.find((step) => typeof step === 'string') ?? 'shape';
 

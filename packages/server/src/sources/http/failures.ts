@@ -28,9 +28,7 @@ export function describeFailure(error: unknown): string {
   if (error instanceof FailedStatus) return `The source answered with ${error.message}.`;
   if (error instanceof SyntaxError) return 'The answer was not JSON.';
   if (error instanceof z.ZodError) return `The answer has an unexpected ${error.issues[0]?.path.join('.') || 'shape'}.`;
-  if (error instanceof errors.ResponseExceededMaxSizeError || error instanceof RangeError) {
-    return 'The answer was too large.';
-  }
+  if (error instanceof errors.ResponseExceededMaxSizeError) return 'The answer was too large.';
   if (error instanceof Error && error.name === 'TimeoutError') return 'The source did not answer in time.';
   return `The connection failed${error instanceof Error && 'code' in error ? ` (${String(error.code)})` : ''}.`;
 }

@@ -1,10 +1,12 @@
 import type { Clock } from '@foreword/domain/time';
 import type { SourcePace } from '../pace';
 
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
+import { createGunzip } from 'node:zlib';
 
-import { Agent, request } from 'undici';
+import { parseChunked } from '@discoveryjs/json-ext';
+import { Agent, errors, request } from 'undici';
 
 import { SECOND } from '@foreword/domain/time';
 
@@ -17,7 +19,10 @@ const HEADERS = {
 /** With these a working source says that the request itself is wrong, so asking again is no use. */
 const REFUSALS = [400, 404, 422];
 
-const unzip = promisify(gunzip);
+/** Parsed in under a millisecond. */
+const CHUNK_BYTES = 2 ** 16;
+
+const parseJson = (chunks: AsyncIterable<Buffer>): Promise<unknown> => parseChunked(chunks);
 
 export class FailedStatus extends Error {
   constructor(
@@ -28,17 +33,28 @@ export class FailedStatus extends Error {
   }
 }
 
-export interface Reply {
+interface Reply {
   status: number;
   json: unknown;
 }
 
 export function createTransport(clock: Clock, { timeout, bodyLimit }: SourcePace) {
-  const dispatcher = new Agent({ maxResponseSize: bodyLimit });
+  const dispatcher = new Agent();
 
   function waitAskedFor(status: number, retryAfter: unknown): number | undefined {
     if (typeof retryAfter !== 'string') return status === 429 ? 0 : undefined;
     return Number(retryAfter) * SECOND || Math.max(0, Date.parse(retryAfter) - clock.now()) || 0;
+  }
+
+  /** A page can be 20 MB. Parsed in one go, it would hold up every reader meanwhile. */
+  async function* meter(chunks: AsyncIterable<Buffer>) {
+    let bytes = 0;
+    for await (const chunk of chunks) {
+      bytes += chunk.length;
+      if (bytes > bodyLimit) throw new errors.ResponseExceededMaxSizeError();
+      yield chunk;
+      await setImmediate();
+    }
   }
 
   /** Resolves with an answer or a refusal, and only in JSON: a proxy's 404 page is not the source's word. */
@@ -49,10 +65,11 @@ export function createTransport(clock: Clock, { timeout, bodyLimit }: SourcePace
       await body.dump();
       throw new FailedStatus(status, waitAskedFor(status, headers['retry-after']));
     }
-    if (headers['content-encoding'] !== 'gzip') return { status, json: await body.json() };
-
-    const bytes = await unzip(await body.bytes(), { maxOutputLength: bodyLimit, chunkSize: 2 ** 18 });
-    return { status, json: JSON.parse(bytes.toString()) };
+    const parsing =
+      headers['content-encoding'] === 'gzip'
+        ? pipeline(body, createGunzip({ chunkSize: CHUNK_BYTES }), meter, parseJson)
+        : pipeline(body, meter, parseJson);
+    return { status, json: await parsing };
   }
 
   return { getJson, close: () => dispatcher.destroy() };

@@ -8,9 +8,11 @@ import { SECOND, toInstant } from '@foreword/domain/time';
 const LAST_MOMENT = Date.UTC(9999, 11, 31);
 const TIMESTAMP = /^\d{4}-\d\d-\d\d(?:[T ]\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d(?::\d\d)?))?$/;
 
+const ourId = z.compile(marketIdSchema);
+
 /** The source's own id for a record, which must be fit to go into one of ours. */
 export const keyField = (source: SourceName) =>
-  z.string().refine((key) => marketIdSchema.safeParse(marketId(source, key)).success);
+  z.string().refine((key) => ourId.safeParse(marketId(source, key)).success);
 
 /** A decimal from 0 to 1. */
 export const priceField = z.union([

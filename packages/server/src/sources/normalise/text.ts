@@ -5,7 +5,8 @@ const MAX_LENGTH = 20_000;
 const LINK_REMOVED = '[link removed]';
 
 /** Nearly all text has none of this, and is passed on as it came. */
-const UNTIDY = /[<&*_`#[\t\r\u00a0\u200b\ufeff]|[ \n] | \n|\n{3}|[^\P{Cc}\n]|\p{Bidi_Control}/u;
+const UNTIDY = /[^\n -~\u00a1-\u024f\u2010-\u2027]|[<&*_`#[]/;
+const LOOSE_SPACING = /[ \n] | \n|\n{3}/;
 
 // Not a Markdown or HTML parser, which would take "<25 or >50" for a tag and "2*3*4" for emphasis.
 const TIDYING: [pattern: RegExp, replacement: string][] = [
@@ -42,7 +43,7 @@ const tidy = (text: string) =>
 /** Paragraphs of plain words: no markup, stray spaces or addresses of a trading venue. */
 export function plainText(source: string): string {
   const text = source.length > MAX_LENGTH ? `${source.slice(0, MAX_LENGTH)}…` : source;
-  const words = UNTIDY.test(text) ? tidy(text) : text;
+  const words = UNTIDY.test(text) || LOOSE_SPACING.test(text) ? tidy(text) : text;
   return (VENUE_HOST.test(words) ? removeVenueLinks(words) : words).trim();
 }
 
