@@ -53,7 +53,7 @@ const faultSchema = z.discriminatedUnion('at', [
   }),
 ]);
 
-export const commandSchema = z.discriminatedUnion('type', [
+const commandSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('reset') }),
   z.strictObject({ type: z.literal('clearFault') }),
   faultSchema,
@@ -61,5 +61,11 @@ export const commandSchema = z.discriminatedUnion('type', [
 ]);
 export type Command = z.infer<typeof commandSchema>;
 
-/** The command is well formed, but makes no sense as things stand. */
+/** The command is malformed, or makes no sense as things stand. */
 export class CommandRefused extends Error {}
+
+export function readCommand(input: unknown): Command {
+  const { data, error } = commandSchema.safeParse(input);
+  if (error) throw new CommandRefused(z.prettifyError(error));
+  return data;
+}

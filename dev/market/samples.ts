@@ -23,7 +23,8 @@ export const QUESTIONS = {
   hugeBook: 'kalshi:FOOTBALL-CHAMPION-DETROIT',
   /** Priced, with an empty book and no trades today. */
   emptyBook: 'kalshi:HOUSING-NEXT',
-  closed: 'kalshi:BOXOFFICE-COUNTING',
+  /** "The Glass Orchard passes $100 million by…?", First week. Its event is still open. */
+  closed: 'kalshi:GROSS-ORCHARD-FIRSTWEEK',
   settledYes: 'kalshi:SERVICES-P1',
   /** "Speaker chosen on the first ballot?" */
   settledNo: 'kalshi:SPEAKER-BALLOT',
@@ -45,6 +46,6 @@ export const EVENTS = {
 } as const;
 
 export const SERIES = {
-  /** "Fed meetings": three open events and four settled ones. */
+  /** "Fed meetings": three open events, and settled ones. */
   fed: 'kalshi:FED',
 } as const;
