@@ -2,12 +2,12 @@ import { build, preview } from 'vite';
 
 import { browserBundleConfig, browserHostConfig } from './viteConfig';
 
-/** A production build of the browser host, for tests and benchmarks. */
+/** A production build of the browser host, for tests and benchmarks. Names are kept, for stacks and profiles. */
 export async function buildBrowserHost(outDir: string) {
   await build({
     ...browserBundleConfig(),
     logLevel: 'error',
-    build: { outDir, emptyOutDir: true, reportCompressedSize: false },
+    build: { outDir, emptyOutDir: true, reportCompressedSize: false, minify: false },
   });
 }
 
