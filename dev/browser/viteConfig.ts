@@ -10,7 +10,7 @@ const worklets = (): Plugin => ({
   name: 'worklets',
   transform: {
     filter: {
-      id: /(packages\/app\/src|react-native-(reanimated|worklets|gesture-handler|skia)\/lib)\/.*\.[jt]sx?$/,
+      id: /(packages\/app\/src|react-native-(reanimated|worklets|gesture-handler|skia|zoom-toolkit)\/lib)\/.*\.[jt]sx?$/,
       code: /worklet|reanimated|gesture-handler|useAnimated|useDerivedValue/i,
     },
     async handler(code, filename) {

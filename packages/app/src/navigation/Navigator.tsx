@@ -25,7 +25,11 @@ const Root = createNativeStackNavigator<RootRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Programmes = createNativeStackNavigator<ProgrammesRoutes>();
 
-const everyScreen = { screenOptions: { headerShown: false }, screenLayout: withBoundary };
+// From iOS 26 a drag anywhere goes Back, which would take it from sliders and charts. The edge still does.
+const everyScreen = {
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
+  screenLayout: withBoundary,
+};
 
 function ProgrammesTab() {
   return (
@@ -58,7 +62,7 @@ export function Navigator() {
       <Root.Screen name="Question" component={QuestionScreen} />
       <Root.Screen name="Depth" component={DepthScreen} />
       <Root.Screen name="Tape" component={TapeScreen} />
-      <Root.Screen name="Dossier" component={DossierScreen} />
+      <Root.Screen name="Dossier" component={DossierScreen} getId={({ params }) => params.questionId} />
       <Root.Screen name="DossierSelection" component={DossierSelectionScreen} />
       <Root.Screen name="Settings" component={SettingsScreen} />
       <Root.Screen name="Tags" component={TagsScreen} />

@@ -17,7 +17,7 @@ export const entrySchema = z.object({
   horizon: calendarDateSchema,
   thesis: z.string(),
   counterpoint: z.string(),
-  citations: z.array(citationSchema),
+  citations: z.array(citationSchema.extend({ url: z.string().nullable() })),
   tags: z.array(z.string()),
   clippings: z.array(clippingSchema),
 });

@@ -21,5 +21,5 @@ export function countingRevision(dossier: Dossier): Revision | undefined {
 export const standingRevision = (dossier: Dossier): Revision => countingRevision(dossier) ?? latestRevision(dossier);
 
 /** The price that a reading is measured against. One over an hour old is not what the market then thought. */
-export const comparablePrice = ({ market }: Revision): number | null =>
+export const comparablePrice = ({ market }: Pick<Revision, 'market'>): number | null =>
   market && market.ageMs <= HOUR ? market.price : null;
