@@ -1,9 +1,12 @@
-import type { CallAnswer, CallInput, CallName } from '@foreword/domain/market';
+import type { CallName } from '@foreword/domain/market';
 import type { MarketClient } from '../ports/market';
 
-import { API } from '@foreword/domain/market';
+import { attempt } from 'es-toolkit';
+
+import { API, apiErrorSchema } from '@foreword/domain/market';
 import { SECOND } from '@foreword/domain/time';
 import { MarketError } from '../ports/market';
+import { readAnswer } from './answers';
 
 /** Android's requests never time out by themselves. */
 const TIMEOUT = 15 * SECOND;
@@ -14,24 +17,29 @@ function pathOf(name: CallName, { id = '', ...query }: Record<string, string | u
   return given.length > 0 ? `${path}?${new URLSearchParams(given).toString()}` : path;
 }
 
-function errorFor(status: number): MarketError {
-  if (status === 404) return new MarketError('notFound');
+function errorFor(status: number, body: unknown): MarketError {
+  // A proxy's or a hotel's own 404 page says nothing about the question.
+  if (status === 404 && apiErrorSchema.safeParse(body).success) return new MarketError('notFound');
   return new MarketError(status === 429 || status >= 500 ? 'busy' : 'refused');
 }
 
-export const connectOverHttp = (address: string): MarketClient =>
-  async function call<Name extends CallName>(name: Name, input: CallInput<Name>) {
-    let response: Response;
-    let body: string;
+async function download(url: string) {
+  try {
+    const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT), credentials: 'omit' });
+    return { response, text: await response.text() };
+  } catch (cause) {
+    throw new MarketError('unreachable', { cause });
+  }
+}
+
+export const connectOverHttp =
+  (address: string): MarketClient =>
+  async (name, input) => {
+    const { response, text } = await download(address + pathOf(name, input));
+    const [, body] = attempt((): unknown => JSON.parse(text));
+    if (!response.ok) throw errorFor(response.status, body);
     try {
-      response = await fetch(address + pathOf(name, input), { signal: AbortSignal.timeout(TIMEOUT) });
-      body = await response.text();
-    } catch (cause) {
-      throw new MarketError('unreachable', { cause });
-    }
-    if (!response.ok) throw errorFor(response.status);
-    try {
-      return API[name].answer.parse(JSON.parse(body)) as CallAnswer<Name>;
+      return readAnswer(name, body);
     } catch (cause) {
       throw new MarketError('unreadable', { cause });
     }

@@ -13,7 +13,9 @@ export function createServices(ports: Ports) {
   const { storage, files, clock } = ports;
   const preferences = createPreferenceStore(storage.dossiers);
   const dossiers = createDossierStore({ storage: storage.dossiers, files, clock });
-  const market = createMarketService(ports, preferences);
+  const market = createMarketService(ports, preferences, (questionId) =>
+    dossiers.$status.get() === 'ready' ? dossiers.get(questionId) !== undefined : undefined,
+  );
 
   async function emptyScratch() {
     for (const { name } of await files.list('scratch')) await files.remove({ folder: 'scratch', name });
