@@ -1,13 +1,9 @@
 import type { Listing, Outcome } from './source';
 
-import { setImmediate } from 'node:timers/promises';
+import { groupBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
 
-import { groupBy, sumBy, uniqBy } from 'es-toolkit';
-
+import { mapInSlices } from './slices';
 import { SourceUnavailable } from './source';
-
-/** Milliseconds of work between chances for the server to answer its readers. */
-const SLICE = 1;
 
 /** What a listing's outcomes share. */
 export type Heading = Omit<Listing, 'outcomes'>;
@@ -18,45 +14,42 @@ export interface Harvest {
   skipped: number;
 }
 
-export const outcomesOf = (listings: Listing[]): Outcome[] => listings.flatMap(({ outcomes }) => outcomes);
+const hasOutcomes = ({ outcomes }: Listing) => outcomes.length > 0;
 
-/** Joins the listings of each event into one. */
-export const mergeListings = (listings: Listing[]): Listing[] =>
-  Object.values(groupBy(listings, ({ id }) => id)).map((parts) => ({ ...parts[0]!, outcomes: outcomesOf(parts) }));
+/** Joins the listings of each event into one, with each outcome once. */
+export function mergeListings(listings: Listing[]): Listing[] {
+  const partsOf = groupBy(listings, ({ id }) => id);
+  return uniqBy(listings, ({ id }) => id).map((listing) => ({
+    ...listing,
+    outcomes: uniqBy(partsOf[listing.id]?.flatMap(({ outcomes }) => outcomes) ?? [], ({ id }) => id),
+  }));
+}
 
-export const keepOutcomes = (listings: Listing[], wanted: (outcome: Outcome) => boolean): Listing[] =>
-  listings
-    .map((listing) => ({ ...listing, outcomes: listing.outcomes.filter(wanted) }))
-    .filter(({ outcomes }) => outcomes.length > 0);
+const settlementTime = ({ settledAt }: Outcome) => (settledAt === null ? -Infinity : Date.parse(settledAt));
 
 export const settledSince = (listings: Listing[], since: number): Listing[] =>
-  keepOutcomes(listings, ({ settledAt }) => settledAt !== null && Date.parse(settledAt) >= since);
+  listings
+    .map((listing) => ({ ...listing, outcomes: listing.outcomes.filter((one) => settlementTime(one) >= since) }))
+    .filter(hasOutcomes);
+
+export const lastSettledFirst = (listings: Listing[]): Listing[] =>
+  orderBy(listings, [({ outcomes }) => Math.max(...outcomes.map(settlementTime))], ['desc']);
 
 /** Null if the source showed nothing of the event, which is not the same as showing what could not be read. */
 export function wholeEvent(eventId: string, parts: Harvest[]): Listing | null {
   const event = mergeListings(parts.flatMap(({ listings }) => listings)).find(({ id }) => id === eventId);
-  if (event) return { ...event, outcomes: uniqBy(event.outcomes, ({ id }) => id) };
+  if (event) return event;
   if (parts.some(({ skipped }) => skipped > 0)) throw new SourceUnavailable('The event was unreadable.', 60);
   return null;
 }
 
-/** Reads a page of events without holding up the event loop. An event with nothing to show is left out. */
-export async function harvestEvents(
-  rows: unknown[],
-  readEvent: (row: unknown) => Harvest | Promise<Harvest>,
-): Promise<Harvest> {
-  const harvest: Harvest = { listings: [], skipped: 0 };
-  let sliceEnd = 0;
-  for (const row of rows) {
-    if (performance.now() > sliceEnd) {
-      await setImmediate();
-      sliceEnd = performance.now() + SLICE;
-    }
-    const { listings, skipped } = await readEvent(row);
-    harvest.listings.push(...listings.filter(({ outcomes }) => outcomes.length > 0));
-    harvest.skipped += skipped;
-  }
-  return harvest;
+/** Reads a page of events. One with nothing to show is left out. */
+export async function harvestEvents(rows: unknown[], readEvent: (row: unknown) => Promise<Harvest>): Promise<Harvest> {
+  const parts = await mapInSlices(rows, readEvent);
+  return {
+    listings: parts.flatMap(({ listings }) => listings).filter(hasOutcomes),
+    skipped: sumBy(parts, ({ skipped }) => skipped),
+  };
 }
 
 /**

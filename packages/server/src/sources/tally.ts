@@ -2,6 +2,7 @@ import type { SourceHealth } from './source';
 
 import { z } from 'zod';
 
+import { mapInSlices } from './slices';
 import { SourceUnavailable } from './source';
 
 /** One sort of source record: how to read it, and why a readable one may still not be for readers. */
@@ -29,14 +30,11 @@ export class Tally {
   private readonly recordsHidden: Record<string, number> = {};
   private readonly recordsSkipped: Record<string, number> = {};
 
-  read<Item>({ name, schema, whyHidden }: RecordKind<Item>, rows: unknown[]) {
+  async read<Item>({ name, schema, whyHidden }: RecordKind<Item>, rows: unknown[]) {
     const records: Item[] = [];
     const hidden: Item[] = [];
-    let skipped = 0;
-    for (const row of rows) {
-      const reading = schema.safeParse(row);
+    for (const reading of await mapInSlices(rows, (row) => schema.safeParse(row))) {
       if (!reading.success) {
-        skipped++;
         this.skip(`${name}: unreadable ${fieldAtFault(reading.error)}`);
         continue;
       }
@@ -45,12 +43,12 @@ export class Tally {
       (reason ? hidden : records).push(reading.data);
     }
     this.recordsRead += records.length;
-    return { records, hidden, skipped };
+    return { records, hidden, skipped: rows.length - records.length - hidden.length };
   }
 
   /** For a list that readers are shown, which must not pass for empty when none of it could be read. */
-  readSome<Item>(kind: RecordKind<Item>, rows: unknown[]): Item[] {
-    const { records, skipped } = this.read(kind, rows);
+  async readSome<Item>(kind: RecordKind<Item>, rows: unknown[]): Promise<Item[]> {
+    const { records, skipped } = await this.read(kind, rows);
     if (records.length === 0 && skipped > 1) throw new SourceUnavailable(`No ${kind.name} was readable.`, 60);
     return records;
   }

@@ -27,7 +27,7 @@ function splitToFitAddress(keys: Iterable<string>): string[][] {
  * and fills until its turn comes, so the busier the source, the more each request carries.
  */
 export function batched<Value>(
-  client: Client,
+  client: Pick<Client, 'waitForTurn'>,
   { lane, size }: { lane: Lane; size: number },
   load: (keys: string[], ticket: Ticket) => Promise<Map<string, Value>>,
 ): (key: string) => Promise<Value | undefined> {

@@ -1,17 +1,18 @@
 import type { Clock, Instant } from '@foreword/domain/time';
 import type { SourcePace } from '../pace';
 import type { SourceHealth } from '../source';
+import type { Route } from './backOff';
 import type { Call } from './call';
 import type { Lane } from './limiter';
 
 import { setMaxListeners } from 'node:events';
 
-import { delay, memoize } from 'es-toolkit';
+import { delay } from 'es-toolkit';
 import pRetry from 'p-retry';
 
 import { SECOND, toInstant } from '@foreword/domain/time';
 import { SourceUnavailable } from '../source';
-import { BackOff } from './back-off';
+import { createBackOff } from './backOff';
 import { describeFailure, RequestRefused } from './failures';
 import { createLimiter } from './limiter';
 import { createTransport, FailedStatus } from './transport';
@@ -25,7 +26,7 @@ export interface Ticket {
 export type Answer<Body> = Body & { fetchedAt: Instant };
 export type Client = ReturnType<typeof createClient>;
 
-/** The one way to a source: paced, coalesced, and backing off from each of its hosts separately. */
+/** The one way to a source: paced, coalesced, and backing off when it fails. */
 export function createClient(clock: Clock, pace: SourcePace) {
   const closing = new AbortController();
   const { signal } = closing;
@@ -33,53 +34,52 @@ export function createClient(clock: Clock, pace: SourcePace) {
 
   const transport = createTransport(clock, pace);
   const waitForTurn = createLimiter(pace, signal);
-  const backOffFrom = memoize((_host: string) => new BackOff(pace));
+  const backOff = createBackOff(pace);
   const underWay = new Map<string, Promise<unknown>>();
   const health: Pick<SourceHealth, 'state' | 'lastAnswerAt'> = { state: 'unasked', lastAnswerAt: null };
 
-  const unavailable = (host: string, message: string, cause?: unknown) =>
-    new SourceUnavailable(message, Math.max(1, Math.ceil(backOffFrom(host).remaining / SECOND)), { cause });
+  const unavailable = (route: Route, message: string, cause?: unknown) =>
+    new SourceUnavailable(message, Math.max(1, Math.ceil(backOff.remaining(route) / SECOND)), { cause });
 
-  /** Background work sits out a pause. A reader is told at once. */
-  async function respectPause(host: string, lane: Lane): Promise<void> {
-    while (backOffFrom(host).remaining > 0) {
-      if (lane !== 'background') throw unavailable(host, 'The source is being left alone after a failure.');
-      await delay(Math.min(backOffFrom(host).remaining, pace.firstBackOff), { signal });
+  /** Background work sits out a pause, looking up now and then in case of a reset. A reader is told at once. */
+  async function respectPause(route: Route): Promise<void> {
+    while (backOff.remaining(route) > 0) {
+      if (route.lane !== 'background') throw unavailable(route, 'The source is being left alone after a failure.');
+      await delay(Math.min(backOff.remaining(route), pace.firstBackOff), { signal });
     }
   }
 
-  async function waitToSend(host: string, { lane, turn }: Ticket): Promise<void> {
-    if (!turn) await respectPause(host, lane);
-    await (turn ?? waitForTurn(lane));
-    if (backOffFrom(host).remaining > 0) await waitToSend(host, { lane });
+  async function waitToSend(route: Route, turn?: Promise<void>): Promise<void> {
+    if (!turn) await respectPause(route);
+    await (turn ?? waitForTurn(route.lane));
+    if (backOff.remaining(route) > 0) await waitToSend(route);
   }
 
-  async function send<Body>({ host, url, answer }: Call<Body>, lane: Lane): Promise<Answer<Body>> {
-    const backOff = backOffFrom(host);
+  async function send<Body>({ url, answer }: Call<Body>, route: Route): Promise<Answer<Body>> {
     // Dated by its start, a slow answer never passes for newer than one that overtook it.
     const fetchedAt = toInstant(clock.now());
     try {
       const { status, json } = await transport.getJson(url);
       if (status !== 200) throw new RequestRefused(status);
       const body = answer.parse(json);
-      backOff.succeeded();
+      backOff.succeeded(route);
       health.state = 'up';
       health.lastAnswerAt = fetchedAt;
       return { ...body, fetchedAt };
     } catch (error) {
-      if (error instanceof RequestRefused) throw error;
-      const retryAfter = error instanceof FailedStatus ? error.retryAfter : undefined;
-      // A made-up id that trips the source up must not pause it for everyone.
-      if (lane !== 'unconfirmed' || retryAfter !== undefined) backOff.failed(retryAfter);
+      // Readers may ask for what isn't there. When our own requests are refused, something is wrong.
+      if (error instanceof RequestRefused && route.lane !== 'background') throw error;
+      backOff.failed(route, error instanceof FailedStatus ? error.retryAfter : undefined);
       health.state = 'down';
       throw error;
     }
   }
 
   async function sendInTurn<Body>(call: Call<Body>, { lane, turn }: Ticket): Promise<Answer<Body>> {
+    const route = { host: call.host, lane };
     const attempt = async (number: number) => {
-      await waitToSend(call.host, number === 1 ? { lane, turn } : { lane });
-      return send(call, lane);
+      await waitToSend(route, number === 1 ? turn : undefined);
+      return send(call, route);
     };
     try {
       return await pRetry(attempt, {
@@ -91,7 +91,7 @@ export function createClient(clock: Clock, pace: SourcePace) {
         signal,
       });
     } catch (error) {
-      throw error instanceof SourceUnavailable ? error : unavailable(call.host, describeFailure(error), error);
+      throw error instanceof SourceUnavailable ? error : unavailable(route, describeFailure(error), error);
     }
   }
 
@@ -108,7 +108,7 @@ export function createClient(clock: Clock, pace: SourcePace) {
     waitForTurn,
     health: () => ({ ...health }),
     reset: () => {
-      backOffFrom.cache.clear();
+      backOff.reset();
       underWay.clear();
     },
     close: async () => {

@@ -3,11 +3,11 @@ import type { Ticket } from '../http/client';
 import type { Findings } from '../lookup';
 import type { Listing, SourceCatalogue } from '../source';
 import type { Calls } from './calls';
-import type { PageReader } from './page-reader';
+import type { PageReader } from './pageReader';
 
 import { nullIfNotFound } from '../http/failures';
 import { pagesOf } from '../http/pages';
-import { settledSince, vouchFor, wholeEvent } from '../listings';
+import { lastSettledFirst, mergeListings, settledSince, vouchFor, wholeEvent } from '../listings';
 import { absentFrom, createLookup, keyOf } from '../lookup';
 import { toSeconds } from '../normalise/fields';
 
@@ -65,6 +65,20 @@ export function createCatalogue(
     return wholeEvent(eventId, parts);
   }
 
+  async function settledEvents(seriesId: string): Promise<Listing[]> {
+    const lane = 'unconfirmed';
+    const series_ticker = keyOf(seriesId);
+    const query = { series_ticker, status: 'settled', with_nested_markets: true, limit: SETTLED_EVENTS_SHOWN };
+    const page = await client.get(calls.events(query), { lane });
+    const { listings } = await readEvents(page, lane);
+    // An event whose markets have been archived comes without them.
+    if (listings.length < page.events.length) {
+      const archive = await client.get(calls.archivedMarkets({ series_ticker }), { lane });
+      listings.push(...(await readMarkets(archive, lane)).listings);
+    }
+    return lastSettledFirst(mergeListings(listings)).slice(0, SETTLED_EVENTS_SHOWN);
+  }
+
   return {
     crawlOpen: () => vouchFor(pagesOf(openPage)),
 
@@ -73,13 +87,7 @@ export function createCatalogue(
       for await (const listings of vouchFor(pages)) yield settledSince(listings, since);
     },
 
-    async settledEvents(seriesId) {
-      const lane = 'unconfirmed';
-      const query = { series_ticker: keyOf(seriesId), status: 'settled', limit: SETTLED_EVENTS_SHOWN };
-      const page = await client.get(calls.events({ ...query, with_nested_markets: true }), { lane });
-      return (await readEvents(page, lane)).listings;
-    },
-
+    settledEvents,
     event,
     questions: createLookup(client, TICKERS_PER_LOOKUP, find),
   };

@@ -26,7 +26,7 @@ const BOOK = recordKind(
 export function createDepth({ calls, client, tally }: Context<Calls>): Source['depth'] {
   const bookOf = batched(client, { lane: 'ladders', size: BOOKS_PER_REQUEST }, async (tickers, ticket) => {
     const { orderbooks, fetchedAt } = await client.get(calls.books(tickers), ticket);
-    const { records } = tally.read(BOOK, orderbooks);
+    const { records } = await tally.read(BOOK, orderbooks);
     return new Map(
       records.map(({ ticker, orderbook_fp: book }) => [
         ticker,

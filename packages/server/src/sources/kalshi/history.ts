@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import type { Quote } from '../normalise/price-line';
+import type { Quote } from '../normalise/priceLine';
 import type { ConfirmedQuestion, Source, Span } from '../source';
 import type { Calls } from './calls';
 
@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { DAY, HOUR, MINUTE } from '@foreword/domain/time';
 import { keyOf } from '../lookup';
 import { priceField, secondsField, toSeconds } from '../normalise/fields';
-import { toPriceLine } from '../normalise/price-line';
+import { toPriceLine } from '../normalise/priceLine';
 import { recordKind } from '../tally';
 import { tradedPoints } from './market';
 
@@ -54,7 +54,7 @@ export function createHistory({ calls, client, tally }: Context<Calls>): Source[
     };
     const candlesOf = (await isArchived(question)) ? calls.archivedCandles : calls.candles;
     const { candlesticks, fetchedAt } = await client.get(candlesOf(keyOf(question.id), query), { lane });
-    const quotes = toQuotes(tally.readSome(CANDLE, candlesticks), span);
+    const quotes = toQuotes(await tally.readSome(CANDLE, candlesticks), span);
     return { items: toPriceLine(question, quotes, span), nextCursor: null, fetchedAt };
   };
 }

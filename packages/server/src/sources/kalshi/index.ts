@@ -8,7 +8,7 @@ import { callsTo } from './calls';
 import { createCatalogue } from './catalogue';
 import { createDepth } from './depth';
 import { createHistory } from './history';
-import { createPageReader } from './page-reader';
+import { createPageReader } from './pageReader';
 import { createSeriesDirectory } from './series';
 import { createTrades } from './trades';
 

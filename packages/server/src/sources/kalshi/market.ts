@@ -21,7 +21,7 @@ const RESULTS = new Map<string, Outcome['result']>([
 
 const marketSchema = z.object({
   ticker: keyField('kalshi'),
-  event_ticker: z.string(),
+  event_ticker: keyField('kalshi'),
   mve_collection_ticker: textField,
   title: textField,
   yes_sub_title: textField,

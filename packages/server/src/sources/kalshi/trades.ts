@@ -37,7 +37,7 @@ export function createTrades({ calls, client, tally }: Context<Calls>): Source['
   return async (question, { since, cursor }) => {
     const call = calls.trades({ ticker: keyOf(question.id), min_ts: toSeconds(since), cursor });
     const page = await client.get(call, { lane: 'reader' }).catch(blameCursor(cursor));
-    const trades = tally.readSome(TRADE, page.trades).map((trade) => ({
+    const trades = (await tally.readSome(TRADE, page.trades)).map((trade) => ({
       id: trade.trade_id,
       questionId: question.id,
       side: trade.side,

@@ -3,13 +3,13 @@ import type { Ticket } from '../http/client';
 import type { Findings } from '../lookup';
 import type { Listing, SourceCatalogue } from '../source';
 import type { Calls } from './calls';
-import type { PageReader } from './page-reader';
+import type { PageReader } from './pageReader';
 
 import { partition } from 'es-toolkit';
 
 import { marketId } from '@foreword/domain/market';
 import { pagesOf } from '../http/pages';
-import { settledSince, vouchFor, wholeEvent } from '../listings';
+import { lastSettledFirst, settledSince, vouchFor, wholeEvent } from '../listings';
 import { absentFrom, createLookup, keyOf } from '../lookup';
 import { isGammaId, soleEventOf } from './ids';
 
@@ -70,7 +70,8 @@ export function createCatalogue(
       }
       if (!isGammaId(key)) return [];
       const call = calls.events({ ...LAST_CLOSED_FIRST, series_id: key, limit: SETTLED_EVENTS_SHOWN });
-      return (await readEvents(await client.get(call, { lane }), lane)).listings;
+      const { listings } = await readEvents(await client.get(call, { lane }), lane);
+      return lastSettledFirst(listings);
     },
 
     event,

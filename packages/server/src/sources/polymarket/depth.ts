@@ -24,7 +24,7 @@ export function createDepth({ calls, client, clock, tally }: Context<Calls>, tok
     // A resolved market's book is taken down.
     if (!answer) return { yes: [], no: [], fetchedAt: toInstant(clock.now()) };
 
-    const [book] = tally.read(BOOK, [answer.book]).records;
+    const [book] = await tally.readSome(BOOK, [answer.book]);
     if (!book) throw new SourceUnavailable('The book was unreadable.', 60);
     const noBids = book.asks.map(({ price, size }) => ({ price: otherSide(price), size }));
     return { yes: toLadder(book.bids), no: toLadder(noBids), fetchedAt: answer.fetchedAt };

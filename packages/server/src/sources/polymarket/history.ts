@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import type { Query } from '../http/call';
-import type { Quote } from '../normalise/price-line';
+import type { Quote } from '../normalise/priceLine';
 import type { Source, Span } from '../source';
 import type { Calls } from './calls';
 import type { TokensFor } from './tokens';
@@ -12,7 +12,7 @@ import { DAY, HOUR, toInstant } from '@foreword/domain/time';
 import { pagesOf } from '../http/pages';
 import { toPoints } from '../normalise/decimals';
 import { priceField, secondsField, toSeconds } from '../normalise/fields';
-import { toPriceLine } from '../normalise/price-line';
+import { toPriceLine } from '../normalise/priceLine';
 import { recordKind } from '../tally';
 
 const LONGEST_WINDOW = 15 * DAY;
@@ -48,7 +48,7 @@ export function createHistory(
     let quotes: Quote[] = [];
     for (const window of windowsOver(span, now)) {
       const pages = pagesOf((cursor) => client.get(calls.prices({ token_id, ...window, cursor }), { lane: 'reader' }));
-      for await (const { rows } of pages) quotes = quotes.concat(tally.readSome(POINT, rows));
+      for await (const { rows } of pages) quotes = quotes.concat(await tally.readSome(POINT, rows));
     }
     return { items: toPriceLine(question, quotes, span), nextCursor: null, fetchedAt: toInstant(now) };
   };

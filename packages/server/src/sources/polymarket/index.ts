@@ -9,7 +9,7 @@ import { callsTo } from './calls';
 import { createCatalogue } from './catalogue';
 import { createDepth } from './depth';
 import { createHistory } from './history';
-import { createPageReader } from './page-reader';
+import { createPageReader } from './pageReader';
 import { createTokensFor } from './tokens';
 import { createTrades } from './trades';
 

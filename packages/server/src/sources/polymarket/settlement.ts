@@ -69,7 +69,7 @@ export async function settle<Item extends Market>(
     const call = calls.resolutions(group.map(({ conditionId }) => conditionId));
     const answer = await client.get(call, { lane }).catch(() => undefined);
     if (!answer) break;
-    const { records, skipped } = tally.read(RESOLUTION, answer.rows);
+    const { records, skipped } = await tally.read(RESOLUTION, answer.rows);
     for (const market of group) {
       const resolution = records.find(({ condition_id }) => condition_id === market.conditionId);
       if (resolution) settlements.set(market, settlementByPayouts(resolution));

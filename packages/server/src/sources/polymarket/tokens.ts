@@ -1,5 +1,5 @@
 import type { ConfirmedQuestion, SourceCatalogue } from '../source';
-import type { PageReader, Tokens } from './page-reader';
+import type { PageReader, Tokens } from './pageReader';
 
 import { keyOf } from '../lookup';
 import { SourceUnavailable } from '../source';

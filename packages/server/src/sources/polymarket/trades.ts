@@ -45,7 +45,7 @@ export function createTrades({ calls, client, tally }: Context<Calls>, tokensFor
     const page = await client
       .get(calls.trades(tokens.condition, cursor), { lane: 'reader' })
       .catch(blameCursor(cursor));
-    const rows = tally.readSome(TRADE, page.rows);
+    const rows = await tally.readSome(TRADE, page.rows);
 
     const idOf = createIdMaker();
     const trades = rows

@@ -8,6 +8,7 @@ import type { Calls } from './calls';
 import { LRUCache } from 'lru-cache';
 
 import { harvestEvents, mergeListings } from '../listings';
+import { mapInSlices } from '../slices';
 import { toCategory } from './categories';
 import { EVENT, toHeading } from './event';
 import { MARKET, MARKET_WITH_EVENT, tokensOf, toOutcome } from './market';
@@ -28,15 +29,17 @@ export function createPageReader(context: Context<Calls>) {
 
   function readEvents({ events, fetchedAt }: Answer<{ events: unknown[] }>, lane: Lane): Promise<Harvest> {
     return harvestEvents(events, async (row) => {
-      const { records, skipped } = tally.read(EVENT, [row]);
+      const { records, skipped } = await tally.read(EVENT, [row]);
       const [event] = records;
       if (!event) return { listings: [], skipped };
 
       const category = toCategory(event.tags);
       categories.set(event.id, category);
-      const { records: markets, hidden } = tally.read(MARKET, event.markets);
+      const { records: markets, hidden } = await tally.read(MARKET, event.markets);
       const settled = await settle(context, markets, lane);
-      const outcomes = settled.map(({ market, settlement }) => toOutcome(market, event, settlement, fetchedAt));
+      const outcomes = await mapInSlices(settled, ({ market, settlement }) =>
+        toOutcome(market, event, settlement, fetchedAt),
+      );
       return {
         listings: [{ ...toHeading(event, category), outcomes }],
         skipped: event.markets.length - hidden.length - outcomes.length,
@@ -45,10 +48,10 @@ export function createPageReader(context: Context<Calls>) {
   }
 
   async function readMarkets({ markets, fetchedAt }: Answer<{ markets: unknown[] }>, lane: Lane) {
-    const { records, hidden } = tally.read(MARKET_WITH_EVENT, markets);
+    const { records, hidden } = await tally.read(MARKET_WITH_EVENT, markets);
     for (const market of records) tokens.set(market.id, tokensOf(market));
 
-    const listings = (await settle(context, records, lane)).map(({ market, settlement }) => {
+    const listings = await mapInSlices(await settle(context, records, lane), ({ market, settlement }) => {
       const [event] = market.events;
       const category = categories.get(event.id) ?? toCategory(market.tags);
       return { ...toHeading(event, category), outcomes: [toOutcome(market, event, settlement, fetchedAt)] };

@@ -3,11 +3,12 @@ import type { Context } from '../context';
 import type { Answer } from '../http/client';
 import type { Lane } from '../http/limiter';
 import type { Harvest, Heading } from '../listings';
+import type { Listing } from '../source';
 import type { Calls } from './calls';
 import type { Market } from './market';
 import type { SeriesDirectory } from './series';
 
-import { chunk, uniq } from 'es-toolkit';
+import { chunk, compact, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
@@ -15,6 +16,7 @@ import { marketId } from '@foreword/domain/market';
 import { harvestEvents, mergeListings } from '../listings';
 import { keyField, optionalRowsField, textField } from '../normalise/fields';
 import { plainLine } from '../normalise/text';
+import { mapInSlices } from '../slices';
 import { recordKind } from '../tally';
 import { toCategory } from './categories';
 import { MARKET, toOutcome } from './market';
@@ -34,9 +36,9 @@ const eventSchema = z.object({
 });
 const EVENT = recordKind('event', eventSchema);
 
-function toListing(heading: Heading, markets: Market[], fetchedAt: Instant) {
+async function toListing(heading: Heading, markets: Market[], fetchedAt: Instant): Promise<Listing> {
   const title = heading.title || plainLine(markets[0]?.title ?? '') || heading.seriesTitle;
-  const outcomes = markets.map((market) => toOutcome(market, title, fetchedAt));
+  const outcomes = await mapInSlices(markets, (market) => toOutcome(market, title, fetchedAt));
   return { ...heading, title, seriesTitle: heading.seriesTitle || title, outcomes };
 }
 
@@ -47,11 +49,12 @@ export function createPageReader({ calls, client, tally }: Context<Calls>, direc
   const headings = new LRUCache<string, Heading>({ max: MAX_HEADINGS });
 
   function rememberHeading(event: z.infer<typeof eventSchema>): Heading {
-    const series = directory.get(event.series_ticker);
+    const seriesId = marketId('kalshi', event.series_ticker);
+    const series = directory.get(seriesId);
     const heading = {
       id: marketId('kalshi', event.event_ticker),
       title: eventTitle(event.title, event.sub_title),
-      seriesId: marketId('kalshi', event.series_ticker),
+      seriesId,
       seriesTitle: series?.title || plainLine(event.title),
       category: series?.category ?? toCategory(event.category),
       exclusive: event.mutually_exclusive ?? false,
@@ -62,26 +65,28 @@ export function createPageReader({ calls, client, tally }: Context<Calls>, direc
 
   async function readEvents({ events, fetchedAt }: Answer<{ events: unknown[] }>, lane: Lane): Promise<Harvest> {
     if (events.length > 0) await directory.prepare(lane);
-    return harvestEvents(events, (row) => {
-      const [event] = tally.read(EVENT, [row]).records;
+    return harvestEvents(events, async (row) => {
+      const [event] = (await tally.read(EVENT, [row])).records;
       if (!event) return { listings: [], skipped: 1 };
-      const { records, skipped } = tally.read(MARKET, event.markets);
-      return { listings: [toListing(rememberHeading(event), records, fetchedAt)], skipped };
+      const { records, skipped } = await tally.read(MARKET, event.markets);
+      return { listings: [await toListing(rememberHeading(event), records, fetchedAt)], skipped };
     });
   }
 
   async function readMarkets({ markets, fetchedAt }: Answer<{ markets: unknown[] }>, lane: Lane) {
-    const { records, hidden, skipped } = tally.read(MARKET, markets);
+    const { records, hidden, skipped } = await tally.read(MARKET, markets);
     const strangers = uniq(records.map((market) => market.event_ticker)).filter((ticker) => !headings.get(ticker));
     for (const tickers of chunk(strangers, EVENTS_PER_REQUEST)) {
       await readEvents(await client.get(calls.events({ tickers: tickers.join() }), { lane }), lane);
     }
 
-    const listings = records.flatMap((market) => {
-      const heading = headings.get(market.event_ticker);
-      if (!heading) tally.skip('market: no readable event');
-      return heading ? toListing(heading, [market], fetchedAt) : [];
-    });
+    const listings = compact(
+      await mapInSlices(records, (market) => {
+        const heading = headings.get(market.event_ticker);
+        if (!heading) tally.skip('market: no readable event');
+        return heading && toListing(heading, [market], fetchedAt);
+      }),
+    );
     return {
       listings: mergeListings(listings),
       hidden: hidden.map(({ ticker }) => ticker),
