@@ -1,0 +1,28 @@
+import { BadSettings, readSettings } from '../settings';
+import { openSources } from '../sources';
+import { LIVE_SOURCE_PACE } from '../sources/pace';
+import { isSound, probe } from './probe';
+import { describeFinding } from './report';
+
+async function probeAll(): Promise<boolean> {
+  const pace = { ...LIVE_SOURCE_PACE, retries: 0 };
+  let sound = true;
+  for (const source of openSources({ settings: readSettings(process.env), clock: Date, pace })) {
+    console.log(source.name);
+    for await (const finding of probe(source, Date)) {
+      console.log(describeFinding(finding));
+      sound &&= isSound(finding);
+    }
+    await source.close();
+  }
+  console.log(sound ? '\nEvery call worked, and no record was skipped.' : '\nA call failed or skipped records.');
+  return sound;
+}
+
+try {
+  process.exitCode = (await probeAll()) ? 0 : 1;
+} catch (error) {
+  if (!(error instanceof BadSettings)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}
