@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { marketIdSchema, sideSchema, SOURCE_NAMES } from '@foreword/domain/market';
 
+/** Where the questions come from. */
+export type DataOrigin = 'sample' | 'generated' | 'recorded' | 'live';
+
 /** What can go wrong between the app and the server. */
 export const SERVER_FAULTS = ['429', '5xx', 'timeout'] as const;
 export type ServerFault = (typeof SERVER_FAULTS)[number];

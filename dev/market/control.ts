@@ -1,12 +1,17 @@
-import type { Command } from './commands';
+import type { Command, DataOrigin } from './commands';
 
 import Fastify from 'fastify';
 
 import { CommandRefused } from './commands';
 
-/** Takes a command as JSON in a POST. Answers 204 once it has taken effect, or 400 with a `message`. */
-export async function startControl(run: (command: Command) => Promise<void>) {
+/**
+ * A GET says where the data comes from. A POST takes a command as JSON,
+ * and answers 204 once it has taken effect or 400 with a `message`.
+ */
+export async function startControl(origin: DataOrigin, run: (command: Command) => Promise<void> | void) {
   const app = Fastify({ forceCloseConnections: true });
+
+  app.get('/', () => ({ origin }));
 
   app.post<{ Body: Command }>('/', async (request, reply) => {
     try {

@@ -1,9 +1,9 @@
 import type { Pace } from '@foreword/server/pace';
-import type { Command } from './commands';
+import type { Command, DataOrigin } from './commands';
 import type { ExchangeOptions } from './exchange/exchange';
 import type { Address } from './front';
 
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -37,6 +37,8 @@ export const STAND_IN_PACE: Pace = {
 export interface StandInOptions extends ExchangeOptions {
   /** Where `serverUrl` listens: a free loopback port, unless given. */
   address?: Address;
+  /** What the panel says of the stock. */
+  origin?: DataOrigin;
 }
 
 export interface StandIn {
@@ -49,23 +51,25 @@ export interface StandIn {
   close: () => Promise<void>;
 }
 
+/** A folder that also goes when the process is stopped. */
+function temporaryFolder() {
+  const path = mkdtempSync(join(tmpdir(), 'foreword-stand-in-'));
+  function remove() {
+    process.off('exit', remove);
+    rmSync(path, { recursive: true, force: true, maxRetries: 3 });
+  }
+  process.on('exit', remove);
+  return { path, remove };
+}
+
 /** Starts the exchange and the real server in this process. Resolves once the server has the whole catalogue. */
 export async function startStandIn(options: StandInOptions = {}): Promise<StandIn> {
-  const { clock = Date, address = { host: '127.0.0.1', port: 0 } } = options;
+  const { clock = Date, origin = 'sample', address = { host: '127.0.0.1', port: 0 } } = options;
   const exchange = await startExchange(options);
-  const dataDir = await mkdtemp(join(tmpdir(), 'foreword-stand-in-'));
-  const env = { ...exchange.env, PORT: '0', DATA_DIR: dataDir, RATE_LIMIT: '1000000000', LOG_LEVEL: 'silent' };
+  const dataDir = temporaryFolder();
+  const env = { ...exchange.env, PORT: '0', DATA_DIR: dataDir.path, RATE_LIMIT: '1000000000', LOG_LEVEL: 'silent' };
   const server = await startServer({ settings: readSettings(env), clock, pace: STAND_IN_PACE });
-
-  async function closeServer() {
-    await server.close();
-    await Promise.all([exchange.close(), rm(dataDir, { recursive: true, force: true })]);
-  }
-
-  const front = await startFront(server.url, address).catch(async (error: unknown) => {
-    await closeServer();
-    throw error;
-  });
+  const front = await startFront(server.url, address);
 
   async function command(unchecked: Command) {
     const given = readCommand(unchecked);
@@ -78,7 +82,7 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
     if (given.type === 'reset' || given.type === 'clearFault') front.setFault(null);
   }
 
-  const control = await startControl(command);
+  const control = await startControl(origin, command);
   await server.refresh();
 
   return {
@@ -86,8 +90,9 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
     controlUrl: control.url,
     command,
     close: async () => {
-      await Promise.all([front.close(), control.close()]);
-      await closeServer();
+      await Promise.all([front.close(), control.close(), server.close()]);
+      await exchange.close();
+      dataDir.remove();
     },
   };
 }

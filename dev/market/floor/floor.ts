@@ -29,6 +29,8 @@ function createVenue(source: SourceName, stocked: FloorEvent[]): Venue {
 /** The exchange's state. It remembers what was changed, so a reset costs nothing however large the stock. */
 export class Floor {
   readonly venues: Record<SourceName, Venue>;
+  /** Rises with every change. */
+  edition = 0;
   private readonly changed = new Set<Market>();
 
   constructor(
@@ -47,10 +49,12 @@ export class Floor {
   change(market: Market, change: Partial<Market>): void {
     market.original ??= { ...market };
     this.changed.add(Object.assign(market, change));
+    this.edition += 1;
   }
 
   reset(): void {
     for (const market of this.changed) Object.assign(market, market.original);
     this.changed.clear();
+    this.edition += 1;
   }
 }

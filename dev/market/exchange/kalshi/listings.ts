@@ -117,6 +117,7 @@ export function listingRoutes(floor: Floor): Record<string, Route> {
         named ?? events,
         query,
         (event) =>
+          event.markets.length > 0 &&
           (!query.series_ticker || event.series?.key === query.series_ticker) &&
           (!query.status || filterWordOf(event) === query.status),
       );

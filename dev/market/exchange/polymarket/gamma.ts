@@ -66,17 +66,33 @@ function matches(row: Row, query: ListQuery): boolean {
   );
 }
 
-function list(rows: Row[], query: ListQuery, alsoMatches: (row: Row) => boolean) {
-  const direction = query.ascending ? 1 : -1;
-  // The sort is stable, so sorting by each key from the last to the first orders by all of them.
-  const sorted = query.order.reduceRight(
+/** The sort is stable, so sorting by each key from the last to the first orders by all of them. */
+const sortRows = (rows: Row[], { order, ascending }: ListQuery) =>
+  order.reduceRight(
     (unsorted, key) =>
       unsorted
         .map((row) => ({ row, value: SORT_KEYS[key](row) }))
-        .sort((a, b) => direction * (a.value - b.value))
+        .sort((a, b) => (ascending ? a.value - b.value : b.value - a.value))
         .map(({ row }) => row),
     rows,
   );
+
+/** The rows that a query names, or all of them, in its order. A large stock is sorted once and not for every page. */
+function sortedRows<Item>(floor: Floor, byKey: Map<string, Item>, toRow: (item: Item) => Row) {
+  const kept = new Map<string, { edition: number; rows: Row[] }>();
+
+  return (query: ListQuery): Row[] => {
+    if (query.id) return sortRows(compact(uniq(query.id).map((id) => byKey.get(id))).map(toRow), query);
+
+    const order = [query.order, query.ascending].join();
+    const last = kept.get(order);
+    const rows = last?.edition === floor.edition ? last.rows : sortRows([...byKey.values()].map(toRow), query);
+    kept.set(order, { edition: floor.edition, rows });
+    return rows;
+  };
+}
+
+function list(sorted: Row[], query: ListQuery, alsoMatches: (row: Row) => boolean) {
   const { items, next } = pageOf(
     sorted,
     { cursor: query.after_cursor, limit: query.limit },
@@ -99,22 +115,22 @@ const wholeEvent = ({ event, markets }: Row) => ({
 });
 
 function routes(floor: Floor): Record<string, Route> {
-  const { events, markets, eventsByKey, marketsByKey } = floor.venues.polymarket;
+  const { eventsByKey, marketsByKey } = floor.venues.polymarket;
+  const eventRows = sortedRows(floor, eventsByKey, eventRow);
+  const marketRows = sortedRows(floor, marketsByKey, marketRow);
 
   return {
     '/events/keyset': (request) => {
       const query = eventsQuery.parse(request.query);
-      const named = query.id && compact(uniq(query.id).map((id) => eventsByKey.get(id)));
       const inSeries = ({ event }: Row) => !query.series_id || event.series?.key === query.series_id;
-      const { rows, next_cursor } = list((named ?? events).map(eventRow), query, inSeries);
+      const { rows, next_cursor } = list(eventRows(query), query, inSeries);
       return { events: rows.map(wholeEvent), next_cursor };
     },
 
     '/markets/keyset': (request) => {
       const query = marketsQuery.parse(request.query);
-      const named = query.id && compact(uniq(query.id).map((id) => marketsByKey.get(id)));
       const isBusy = (row: Row) => SORT_KEYS.volumeNum(row) >= query.volume_num_min;
-      const { rows, next_cursor } = list((named ?? markets).map(marketRow), query, isBusy);
+      const { rows, next_cursor } = list(marketRows(query), query, isBusy);
       const bodies = rows
         .flatMap((row) => row.markets)
         .map((market) => ({
