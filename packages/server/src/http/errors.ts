@@ -11,7 +11,9 @@ import { CursorRefused, SourceUnavailable } from '../sources/source';
 
 const SOURCE_DOWN = 'The source of this market data cannot be reached just now.';
 
-function toRefusal(error: unknown): Refusal | undefined {
+type Failure = Error & { statusCode?: number };
+
+function toRefusal(error: Failure): Refusal | undefined {
   if (error instanceof Refusal) return error;
   if (error instanceof CursorRefused) return badCursor();
   if (error instanceof SourceUnavailable) return new Refusal(503, SOURCE_DOWN, error.retryAfterSeconds);
@@ -20,6 +22,8 @@ function toRefusal(error: unknown): Refusal | undefined {
     const [fault] = error.issues;
     return new Refusal(400, `${String(fault?.path[0])}: ${fault?.message}`);
   }
+  // Fastify's own refusals quote the request back.
+  if (error.statusCode && error.statusCode < 500) return new Refusal(400, 'The request is malformed.');
 }
 
 export function refuse(reply: FastifyReply, { status, message, retryAfterSeconds }: Refusal) {
@@ -27,7 +31,7 @@ export function refuse(reply: FastifyReply, { status, message, retryAfterSeconds
   void reply.code(status).header('cache-control', 'no-store').send({ error: STATUS_CODES[status], message });
 }
 
-export const errorHandler = (log: Log) => (err: unknown, request: FastifyRequest, reply: FastifyReply) => {
+export const errorHandler = (log: Log) => (err: Failure, request: FastifyRequest, reply: FastifyReply) => {
   const refusal = toRefusal(err);
   if (!refusal) log.error({ err, route: request.routeOptions.url }, 'Request failed');
   refuse(reply, refusal ?? new Refusal(500, 'Something went wrong on the server.'));

@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import type { Parts } from '../parts';
 
 import cors from '@fastify/cors';
@@ -5,12 +6,21 @@ import rateLimit from '@fastify/rate-limit';
 import { fastify } from 'fastify';
 
 import { MINUTE, SECOND } from '@foreword/domain/time';
-import { notFound, Refusal, tooManyRequests } from '../calls/refusals';
+import { notFound, tooManyRequests } from '../calls/refusals';
 import { addApiRoutes } from './apiRoutes';
 import { errorHandler, refuse } from './errors';
 import { addOperatorRoutes } from './operatorRoutes';
 
 const CLIENTS_COUNTED = 50_000;
+
+/** Node closes only the connections that are idle at that moment, and would wait out the others' keep-alive. */
+async function drain(app: FastifyInstance, limit: number) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), limit);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(cutOff);
+}
 
 export async function listen(parts: Parts) {
   const { settings, log } = parts;
@@ -19,7 +29,7 @@ export async function listen(parts: Parts) {
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     requestTimeout: 30 * SECOND,
     routerOptions: { maxParamLength: 1024 },
-    frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal(400, 'The address is malformed.')),
+    frameworkErrors: errorHandler(log),
   });
   app.setErrorHandler(errorHandler(log));
   app.setNotFoundHandler((_request, reply) => refuse(reply, notFound('route')));
@@ -39,5 +49,5 @@ export async function listen(parts: Parts) {
   addOperatorRoutes(app, parts);
 
   const url = await app.listen({ host: settings.host, port: settings.port });
-  return { url, forgetAnswers, close: () => app.close() };
+  return { url, forgetAnswers, close: () => drain(app, parts.pace.deadline + SECOND) };
 }

@@ -86,5 +86,6 @@ export async function loadSnapshot(store: Store, dataDir: string, sources: Sourc
 
   const seriesBySource: Partial<Record<SourceName, SeriesListing[]>> = groupBy(series, sourceOf);
   for (const source of sources) store.listedSeries.set(source, seriesBySource[source] ?? []);
+  store.publish();
   return store;
 }

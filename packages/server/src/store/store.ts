@@ -20,6 +20,8 @@ export class Store {
   /** When each source's last complete sweep for settled questions began. */
   readonly sweptAt = new Map<SourceName, number>();
   edition: Edition;
+  /** Whether any edition has had something to show. */
+  isReady = false;
   private readonly openedAt: number;
   private readonly lastUpdates = new LRUCache<string, Instant>({ max: 10_000 });
 
@@ -27,10 +29,6 @@ export class Store {
     this.openedAt = clock.now();
     this.vault = new Vault(clock);
     this.edition = createEdition(this, clock.now());
-  }
-
-  get isReady() {
-    return this.catalogue.questionCount > 0 || this.crawledAt.size > 0;
   }
 
   /** How old a list is that draws on every source. */
@@ -69,6 +67,7 @@ export class Store {
   /** Shows the changes so far in the Lobby and the ranked lists. */
   publish() {
     this.edition = createEdition(this, this.clock.now());
+    this.isReady ||= this.catalogue.questionCount > 0;
   }
 
   /** A slow page must not undo an update that overtook it, least of all a settlement. */
