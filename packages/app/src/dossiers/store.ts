@@ -54,11 +54,14 @@ export function createDossierStore({ storage, files, clock }: { storage: KeyValu
       }
     };
 
+  const $all = computed(editions.dossiers, () => opened?.shelf.dossiers.all() ?? []);
+
   return {
     $status,
     /** Changes whenever any dossier does. */
     $edition: editions.dossiers,
-    $all: computed(editions.dossiers, () => opened?.shelf.dossiers.all() ?? []),
+    $all,
+    $unseenResults: computed($all, (all) => all.filter(({ resultUnseen }) => resultUnseen)),
     $drafts: computed(editions.drafts, () => opened?.shelf.drafts.all() ?? []),
     $tags: computed(editions.tags, () => opened?.shelf.tags.all().sort((a, b) => a.name.localeCompare(b.name)) ?? []),
 

@@ -2,14 +2,15 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { TabRoutes } from './routes';
 
 import { View } from 'react-native';
+import { useStore } from '@nanostores/react';
 import Archive from 'lucide-react-native/icons/archive';
 import FolderPen from 'lucide-react-native/icons/folder-pen';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Library from 'lucide-react-native/icons/library';
 import Scale from 'lucide-react-native/icons/scale';
 
-import { useAllDossiers } from '../dossiers/hooks';
 import { formatCompact } from '../format/numbers';
+import { useServices } from '../services/context';
 import { strings } from '../strings';
 import { radius, size, space, themedStyles } from '../theme';
 import { Icon } from '../ui/Icon';
@@ -20,7 +21,7 @@ const ICONS = { Lobby: Landmark, Programmes: Library, Vault: Archive, Dossiers: 
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const unseenResults = useAllDossiers().filter((dossier) => dossier.resultUnseen).length;
+  const unseenResults = useStore(useServices().dossiers.$unseenResults).length;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

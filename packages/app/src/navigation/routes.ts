@@ -25,7 +25,7 @@ export type RootRoutes = CatalogueRoutes & {
   Tape: OfQuestion;
   Dossier: OfQuestion;
   /** The dossiers behind a figure. */
-  DossierSelection: { title: string; questionIds: string[] };
+  DossierSelection: { title: string; explanation: string; questionIds: string[] };
   Settings: undefined;
   Tags: undefined;
   Licences: undefined;

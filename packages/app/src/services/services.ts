@@ -3,9 +3,11 @@ import type { Ports } from '../ports';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 
+import { startDossiers } from '../dossiers/start';
 import { createDossierStore } from '../dossiers/store';
 import { createDateFormats } from '../format/dates';
 import { createMarketService } from '../market/service';
+import { startMarket } from '../market/start';
 import { createPreferenceStore } from '../preferences/store';
 
 /** The ports, and the stores that stand on them. An entry point makes these once and hands them to `App`. */
@@ -31,14 +33,13 @@ export function createServices(ports: Ports) {
 
     /** What the first screen needs. */
     start: () => {
-      market.start();
+      startMarket(market);
       void preferences.load();
     },
 
     /** What can wait until it is on the screen. */
     startAfterFirstPaint: () => {
-      // A failure shows through the store's status.
-      dossiers.load().catch(noop);
+      startDossiers(dossiers, market);
       emptyScratch().catch(noop);
     },
   };

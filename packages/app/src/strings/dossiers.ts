@@ -8,7 +8,7 @@ export const dossiers = {
   count: (count: number) => plural(count, 'dossier'),
   search: 'Search your dossiers',
   show: 'Show',
-  shelves: { open: 'Open', settled: 'Settled' },
+  stages: { open: 'Open', settled: 'Settled' },
   tag: 'Tag',
   anyTag: 'Any tag',
   sortBy: 'Sort by',
@@ -26,7 +26,6 @@ export const dossiers = {
     open: (count: number) => `Show ${formatCount(count)} open`,
     settled: (count: number) => `Show ${formatCount(count)} settled`,
   },
-  selectionGone: 'These dossiers have been deleted.',
 
   conviction: (level: number) => `Conviction ${level}`,
   market: (price: string) => `Market ${price}`,
@@ -59,6 +58,7 @@ export const dossiers = {
   }),
 
   settledNews: (count: number) => `${plural(count, 'dossier has', 'dossiers have')} settled since you last looked.`,
+  justSettled: (count: number) => `${plural(count, 'new result')} in your dossiers`,
   seeSettled: 'See how',
   draft: (title: string) => `Unsaved draft: ${title}`,
   resumeDraft: 'Resume',
