@@ -6,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { duration, radius, size, space, themedStyles } from '../theme';
+import { $sheets } from './sheets/present';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -20,7 +21,8 @@ export const showToast = (message: string) => $toast.set({ message });
 export function ToastHost() {
   const styles = useStyles();
   const toast = useStore($toast);
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const isSheetOpen = useStore($sheets).length > 0;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -31,7 +33,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.lane, { bottom: bottom + LIFT }]}>
+    <View style={[styles.lane, isSheetOpen ? { top: top + size.button } : { bottom: bottom + LIFT }]}>
       <Animated.View role="alert" entering={FadeIn.duration(duration.fade)} style={styles.toast}>
         <Text variant="control" tone="background">
           {toast.message}
