@@ -10,6 +10,11 @@
   </head>
   <body>
     <div id="root"></div>
+    <script type="module">
+      import icon from '../../packages/app/assets/icon.svg';
+
+      document.querySelector('link[rel=icon]').href = icon;
+    </script>
     <script type="module" src="./main.ts"></script>
   </body>
 </html>
