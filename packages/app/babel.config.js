@@ -1,5 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod needs the first plugin, and the worklets plugin must come last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    // For zod.
+    '@babel/plugin-transform-export-namespace-from',
+    ['babel-plugin-transform-inline-environment-variables', { include: ['FOREWORD_SERVER_URL'] }],
+    // This one must come last.
+    'react-native-worklets/plugin',
+  ],
 };

@@ -25,7 +25,7 @@ export const files: Files = {
   list: async (folder) => (await entries<string, Blob>(folders[folder])).map(([name, { size }]) => ({ name, size })),
   // A phone leaves a byte-order mark in the text, where `Blob.text` would drop it.
   readText: async (file) =>
-    new TextDecoder('utf-8', { ignoreBOM: true }).decode(await (await readBlob(file)).arrayBuffer()),
+    new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(await (await readBlob(file)).arrayBuffer()),
   appendText: async (file, text) =>
     writeBlob(file, new Blob([(await get<Blob>(file.name, folders[file.folder])) ?? '', text])),
   async move(from, to) {

@@ -31,7 +31,11 @@ export const browserPorts: Ports = {
     setColourScheme: (scheme) => (document.documentElement.style.colorScheme = scheme === 'system' ? '' : scheme),
   },
   haptics: { tick: noop, success: noop, warning: noop },
-  keyboard: { AwareScrollView: ({ bottomOffset, ...props }) => <ScrollView {...props} />, AvoidingView: View },
+  keyboard: {
+    AwareScrollView: ({ bottomOffset, ...props }) => <ScrollView {...props} />,
+    AvoidingView: View,
+    StickyView: View,
+  },
   connectivity,
   clock: { now: () => Date.now(), uses24Hours: true },
 };

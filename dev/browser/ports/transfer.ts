@@ -1,4 +1,4 @@
-import type { FilePicker, ShareSheet } from '../../../packages/app/src/ports/files';
+import type { FilePicker, FileRef, ShareSheet } from '../../../packages/app/src/ports/files';
 import type { PhotoLibrary } from '../../../packages/app/src/ports/photos';
 
 import { $switches } from '../switches';
@@ -10,6 +10,11 @@ const chooseFile = (accept: string) =>
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();
   });
+
+async function download(file: FileRef, type: string) {
+  const href = URL.createObjectURL(new Blob([await readBlob(file)], { type }));
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+}
 
 export const photoLibrary: PhotoLibrary = {
   async pick() {
@@ -24,13 +29,7 @@ export const filePicker: FilePicker = {
     const chosen = await chooseFile('.zip,.json');
     return chosen ? { file: await writeScratch(chosen), originalName: chosen.name, size: chosen.size } : 'cancelled';
   },
+  save: (file, type) => download(file, type).then(() => 'saved'),
 };
 
-/** A download stands in for the share sheet. */
-export const shareSheet: ShareSheet = {
-  async share(file, type) {
-    const href = URL.createObjectURL(new Blob([await readBlob(file)], { type }));
-    Object.assign(document.createElement('a'), { href, download: file.name }).click();
-    return 'shared';
-  },
-};
+export const shareSheet: ShareSheet = { share: download };

@@ -23,6 +23,8 @@ export interface Keyboard {
   AwareScrollView: ComponentType<ScrollViewProps & { ref?: Ref<ScrollViewInstance>; bottomOffset: number }>;
   /** Pads its bottom edge by as much as the keyboard covers. */
   AvoidingView: ComponentType<PropsWithChildren<Pick<ViewProps, 'style'>>>;
+  /** Lifts a `Footer` to rest on top of the keyboard. */
+  StickyView: ComponentType<PropsWithChildren>;
 }
 
 export interface DatePicker {

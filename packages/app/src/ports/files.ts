@@ -9,7 +9,7 @@ export interface FileRef {
 
 export interface Files {
   list: (folder: Folder) => Promise<{ name: string; size: number }[]>;
-  /** UTF-8. */
+  /** UTF-8, with any byte-order mark left in. */
   readText: (file: FileRef) => Promise<string>;
   /** Creates the file if need be, so that a long text can be written a piece at a time. */
   appendText: (file: FileRef, text: string) => Promise<void>;
@@ -30,16 +30,21 @@ export interface Archive {
   pack: (files: FileRef[], archive: FileRef, onProgress: OnProgress) => Promise<void>;
   /** The files inside with their unpacked sizes. Rejects if this is not a whole zip. */
   list: (archive: FileRef) => Promise<{ path: string; size: number }[]>;
-  /** The caller names every destination, so an entry's own path never decides where it is written. */
+  /**
+   * The caller names every destination, so an entry's own path never decides where it ends up.
+   * No destination gets more than the entry's listed size.
+   */
   unpack: (archive: FileRef, entries: { path: string; to: FileRef }[], onProgress: OnProgress) => Promise<void>;
 }
 
 export interface ShareSheet {
-  /** `shared` means only that a target was chosen: Android says no more. */
-  share: (file: FileRef, mimeType: string) => Promise<'shared' | 'cancelled'>;
+  /** Android cannot say whether the file went anywhere. The caller may remove it once this resolves. */
+  share: (file: FileRef, mimeType: string) => Promise<void>;
 }
 
 export interface FilePicker {
   /** Copies the chosen file into `scratch`. */
   pick: () => Promise<{ file: FileRef; originalName: string; size: number } | 'cancelled'>;
+  /** Copies the file to a place that the reader chooses. */
+  save: (file: FileRef, mimeType: string) => Promise<'saved' | 'cancelled'>;
 }

@@ -1,1 +1,4 @@
-export const device = {};
+export const device = {
+  crop: { title: 'Crop', choose: 'Use clipping' },
+  datePickerTitle: 'Horizon',
+};
