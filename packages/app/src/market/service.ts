@@ -67,6 +67,10 @@ export function createMarketService(
     $isOutage: watchOutages(queryClient.getQueryCache()),
 
     start() {
+      preferences.$values.listen((now, before) => {
+        const hasChanged = now.serverAddress !== before?.serverAddress || now.refreshMinutes !== before.refreshMinutes;
+        if (hasChanged) void refreshInPlace(queryClient);
+      });
       onlineManager.setEventListener((setOnline) =>
         connectivity.watch((isOnline) => {
           const hasReconnected = isOnline && !$isOnline.get();

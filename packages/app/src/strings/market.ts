@@ -1,3 +1,4 @@
+import { formatCompact } from '../format/numbers';
 import { common } from './common';
 
 export const market = {
@@ -15,5 +16,15 @@ export const market = {
   },
   notFound: { title: 'No longer listed', body: 'Its source has removed it. Go back to choose another.' },
 
+  restUnloaded: 'There is more, which will load once the server is in reach.',
+
+  category: 'Category',
+  closes: (...days: string[]) => `Closes ${days.join(' to ')}`,
+  tradedToday: (volume: number) => `${formatCompact(volume)} traded today`,
+  spoken: {
+    price: (price: number | null) => (price === null ? 'no price' : `price ${price}`),
+    change: (change: number) => `${change > 0 ? 'up' : 'down'} ${Math.abs(change)} in 24 hours`,
+    reading: (reading: number) => `your reading ${reading}`,
+  },
   result: { ...common.status, ...common.side, void: 'Other' },
 };

@@ -1,11 +1,51 @@
+import type { MarketEvent } from '@foreword/domain/market';
+import type { ScreenProps } from '../../navigation/routes';
+
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+
+import { useMarketPages } from '../../market/hooks';
+import { ListHeading, MarketList } from '../../market/parts/lists';
+import { RefreshButton } from '../../market/parts/refreshing';
+import { FreshnessBanner, MarketState } from '../../market/parts/states';
 import { strings } from '../../strings';
 import { PageHeader } from '../../ui/headers';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { EventCard, EventCardSkeletons } from './EventCard';
 
-export function SeriesScreen() {
+/** Each status that has any events: its heading, and then the events. */
+const shelve = (events: MarketEvent[]) =>
+  Object.entries(strings.programmes.shelves).flatMap(([status, heading]) => {
+    const shelf = events.filter((event) => event.status === status);
+    return shelf.length > 0 ? [heading, ...shelf] : [];
+  });
+
+export function SeriesScreen({ route }: ScreenProps<'Series'>) {
+  const { seriesId, title } = route.params;
+  const pages = useMarketPages('events', { seriesId });
   return (
     <Screen>
-      <PageHeader title={strings.common.appName} />
+      <PageHeader title={title}>
+        <RefreshButton />
+      </PageHeader>
+      <FreshnessBanner of={pages} />
+      <MarketState
+        of={pages}
+        skeleton={<EventCardSkeletons />}
+        empty={<Notice icon={CalendarOff} {...strings.programmes.noEvents} />}
+      >
+        {(events) => (
+          <MarketList
+            pages={pages}
+            data={shelve(events)}
+            keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
+            getItemType={(entry) => typeof entry}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? <ListHeading title={item} /> : <EventCard event={item} />
+            }
+          />
+        )}
+      </MarketState>
     </Screen>
   );
 }

@@ -1,5 +1,8 @@
 import type { Question } from '@foreword/domain/market';
 
+import { StyleSheet, View } from 'react-native';
+
+import { formatSide } from '../../format/question';
 import { strings } from '../../strings';
 import { Badge } from '../../ui/Badge';
 
@@ -19,8 +22,18 @@ export function StatusBadge({ question }: { question: Standing }) {
   return <Badge label={strings.common.status[standing]} tone={TONES[standing]} />;
 }
 
-/** The same in a word, for the end of a row: Closed, Yes, No or Other. */
-export function ResultBadge({ question }: { question: Standing }) {
+/** The same in a word, for the end of a row: Closed, Yes, No (Denver) or Other. */
+export function ResultBadge({ question }: { question: Standing & Partial<Pick<Question, 'sideNames'>> }) {
   const standing = standingOf(question);
-  return <Badge label={strings.market.result[standing]} tone={TONES[standing]} />;
+  const isSide = standing === 'yes' || standing === 'no';
+  const label = isSide ? formatSide(standing, { sideNames: null, ...question }) : strings.market.result[standing];
+  return (
+    <View style={styles.rowEnd}>
+      <Badge label={label} tone={TONES[standing]} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  rowEnd: { maxWidth: '45%' },
+});

@@ -1,3 +1,4 @@
+import type { Question } from '@foreword/domain/market';
 import type { Colour, TypeVariant } from '../../theme';
 
 import { useEffect, useState } from 'react';
@@ -6,7 +7,9 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 
 import { formatChange, formatPrice } from '../../format/numbers';
 import { duration, radius, space, themedStyles } from '../../theme';
+import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { ResultBadge } from './badges';
 
 function Tint({ isRise }: { isRise: boolean }) {
   const styles = useStyles();
@@ -51,8 +54,24 @@ export function PriceChange({ change }: { change: number }) {
   );
 }
 
+/** The end of a row: the change and the price on one line, or once trading has ended, how the question stands. */
+export function PriceOrResult({ question, variant }: { question: Question; variant?: TypeVariant }) {
+  const styles = useStyles();
+  if (question.status !== 'open') return <ResultBadge question={question} />;
+  return (
+    <Row>
+      {question.yesPrice !== null && <PriceChange change={question.priceChange24h} />}
+      <View style={styles.lane}>
+        <Price questionId={question.id} price={question.yesPrice} variant={variant} />
+      </View>
+    </Row>
+  );
+}
+
 const useStyles = themedStyles((colours) => ({
   tint: { position: 'absolute', top: 0, bottom: 0, left: -space.xs, right: -space.xs, borderRadius: radius.badge },
+  // Room for two digits, so that the changes line up down a list.
+  lane: { minWidth: space.xxl, alignItems: 'flex-end' },
   rise: { backgroundColor: colours.yesTint },
   fall: { backgroundColor: colours.noTint },
 }));

@@ -35,12 +35,15 @@ interface MarketStateProps<Data> {
   of: MarketView<Data>;
   /** The shape of what is loading, where that is not plain rows. */
   skeleton?: ReactNode;
+  /** Stands in for a list with nothing in it. */
+  empty?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** The data if there is any; otherwise that it is loading, or why there is none. */
-export function MarketState<Data>({ of: { data, trouble }, skeleton, children }: MarketStateProps<Data>) {
+export function MarketState<Data>({ of: { data, trouble }, skeleton, empty, children }: MarketStateProps<Data>) {
   const retry = useRetry(trouble);
+  if (empty && Array.isArray(data) && data.length === 0) return empty;
   if (data !== undefined) return children(data);
   if (!trouble) return skeleton ?? <SkeletonRows />;
   return <Notice icon={ICONS[trouble]} {...strings.market[trouble]} action={retry} />;

@@ -1,0 +1,86 @@
+import type { Question } from '@foreword/domain/market';
+
+import { ScrollView, StyleSheet } from 'react-native';
+import Clock from 'lucide-react-native/icons/clock';
+
+import { DossierBadge } from '../../dossiers/DossierBadge';
+import { dotted, outcomeName } from '../../format/question';
+import { useOpenQuestion, useQuote } from '../../market/hooks';
+import { PriceOrResult } from '../../market/parts/prices';
+import { memoRow, useSpokenQuote } from '../../market/parts/rows';
+import { useServices } from '../../services/context';
+import { strings } from '../../strings';
+import { space, typeScale } from '../../theme';
+import { Bar } from '../../ui/Bar';
+import { Icon } from '../../ui/Icon';
+import { Row, useSurfaces } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { Section } from './sections';
+
+export const CARD_WIDTH = 232;
+const TITLE_LINES = 4;
+
+export function ClosingSoon({ questions }: { questions: Question[] }) {
+  return (
+    <Section name="closingSoon" aside={strings.lobby.withinAWeek} isEmpty={questions.length === 0}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={CARD_WIDTH + space.sm}
+        decelerationRate="fast"
+        contentContainerStyle={styles.rail}
+      >
+        {questions.map((question) => (
+          <ClosingCard key={question.id} question={question} />
+        ))}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const ClosingCard = memoRow(function ClosingCard({ question }: { question: Question }) {
+  const { dates } = useServices();
+  const open = useOpenQuestion();
+  const latest = { ...question, ...useQuote(question.id) };
+  const { id, title, closeTime, yesPrice } = latest;
+  const nearDay = closeTime && dates.nearDay(closeTime);
+  const closes = closeTime && (nearDay ? `${nearDay} ${dates.time(closeTime)}` : dates.shortWeekday(closeTime));
+  const outcome = outcomeName(question) ?? strings.common.side.yes;
+
+  return (
+    <Touchable
+      aria-label={dotted(title, outcome, useSpokenQuote(id, latest), closes && strings.market.closes(closes))}
+      onPress={() => open(question)}
+      style={[useSurfaces().card, styles.card]}
+    >
+      <Row spread wrap style={styles.top}>
+        <Row gap="xs">
+          <Icon glyph={Clock} size="sm" tone="muted" />
+          <Text variant="caption" tone="muted">
+            {closes}
+          </Text>
+        </Row>
+        <DossierBadge questionId={id} />
+      </Row>
+      <Text variant="cardTitle" numberOfLines={TITLE_LINES} style={styles.title}>
+        {title}
+      </Text>
+      <Row>
+        <Text variant="detail" tone="secondary" numberOfLines={2} fill>
+          {outcome}
+        </Text>
+        <PriceOrResult question={latest} />
+      </Row>
+      <Bar share={(yesPrice ?? 0) / 100} isThin />
+    </Touchable>
+  );
+}, 'volume24h');
+
+const styles = StyleSheet.create({
+  rail: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.lg },
+  card: { width: CARD_WIDTH, gap: space.sm },
+  // As tall with a badge as without, so that the titles line up from card to card.
+  top: { minHeight: typeScale.badge.lineHeight + space.xs },
+  title: { flexGrow: 1 },
+});
