@@ -1,0 +1,3 @@
+<!doctype html>
+<title>Pictures of Foreword's charts</title>
+<script type="module" src="./main.ts"></script>
