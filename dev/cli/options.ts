@@ -44,10 +44,11 @@ function readFlags(args: string[]) {
 }
 
 function readData(args: string[], env: NodeJS.ProcessEnv): Data {
-  const flags = readFlags(args);
   // Without the two dashes npm keeps a flag for itself, and only leaves word of it in the environment.
   const swallowed = ['live', 'recorded', 'generated'].find((flag) => env[`npm_config_${flag}`]);
   if (swallowed) throw new CannotStart(`Put two dashes before --${swallowed}. Use: ${USAGE}`);
+
+  const flags = readFlags(args);
   if (Object.keys(flags).length > 1) throw new CannotStart(`Choose one kind of data. Use: ${USAGE}`);
 
   const { live, recorded, generated } = flags;

@@ -1,3 +1,5 @@
+import type { Question } from '@foreword/domain/market';
+
 import { z } from 'zod';
 
 import { marketIdSchema, sideSchema, SOURCE_NAMES } from '@foreword/domain/market';
@@ -46,6 +48,7 @@ const questionCommandSchema = z.discriminatedUnion('type', [
 ]);
 export type QuestionCommand = z.infer<typeof questionCommandSchema>;
 
+/** There is one fault at a time: each takes the place of the last. */
 const faultSchema = z.discriminatedUnion('at', [
   z.strictObject({ type: z.literal('fault'), at: z.literal('server'), fault: z.enum(SERVER_FAULTS) }),
   z.strictObject({
@@ -56,6 +59,8 @@ const faultSchema = z.discriminatedUnion('at', [
   }),
 ]);
 
+export type Fault = z.infer<typeof faultSchema>;
+
 const commandSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('reset') }),
   z.strictObject({ type: z.literal('clearFault') }),
@@ -63,6 +68,13 @@ const commandSchema = z.discriminatedUnion('type', [
   questionCommandSchema,
 ]);
 export type Command = z.infer<typeof commandSchema>;
+
+export interface ControlState {
+  origin: DataOrigin;
+  fault: Fault | null;
+  /** The question that was asked about, unless the source does not have it. */
+  question: Question | null;
+}
 
 /** The command is malformed, or makes no sense as things stand. */
 export class CommandRefused extends Error {}

@@ -1,6 +1,6 @@
 import type { ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { ServerFault } from './commands';
+import type { Command, ServerFault } from './commands';
 
 import { once } from 'node:events';
 import { createServer, request as forward, STATUS_CODES } from 'node:http';
@@ -46,9 +46,10 @@ export async function startFront(serverUrl: string, address: Address) {
   const { port } = front.address() as AddressInfo;
   return {
     url: `http://${address.host === '0.0.0.0' ? '127.0.0.1' : address.host}:${port}`,
-    /** Requests that the last fault left hanging are dropped, so that the app need not wait them out. */
-    setFault(next: ServerFault | null) {
-      fault = next;
+    command(given: Command) {
+      if ('id' in given) return;
+      fault = given.type === 'fault' && given.at === 'server' ? given.fault : null;
+      // Requests that the last fault left hanging are dropped, so that the app need not wait them out.
       for (const response of unanswered) response.destroy();
     },
     async close() {

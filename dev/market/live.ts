@@ -18,11 +18,12 @@ export async function startLive(env: NodeJS.ProcessEnv, address: Address) {
 
   function command(unchecked: Command) {
     const given = readCommand(unchecked);
-    if (given.type === 'fault' && given.at === 'server') front.setFault(given.fault);
-    else if (given.type === 'reset' || given.type === 'clearFault') front.setFault(null);
-    else throw new CommandRefused('The sources are real, so nothing about them can be changed from here.');
+    if ('id' in given || (given.type === 'fault' && given.at === 'exchange')) {
+      throw new CommandRefused('The sources are real, so nothing about them can be changed from here.');
+    }
+    front.command(given);
   }
 
-  const control = await startControl('live', command);
+  const control = await startControl({ origin: 'live', serverUrl: server.url, run: command });
   return { serverUrl: front.url, controlUrl: control.url };
 }

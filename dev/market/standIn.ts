@@ -73,16 +73,14 @@ export async function startStandIn(options: StandInOptions = {}): Promise<StandI
 
   async function command(unchecked: Command) {
     const given = readCommand(unchecked);
-    if (given.type === 'fault' && given.at === 'server') return front.setFault(given.fault);
-
     exchange.command(given);
     // A close is dated up to a second ahead. Once that has passed, whatever is saved next is after the close.
     const closing = given.type === 'close' && delay(roundUpToSecond(clock.now()) - clock.now() + 1);
     await Promise.all([server.refresh(), closing]);
-    if (given.type === 'reset' || given.type === 'clearFault') front.setFault(null);
+    front.command(given);
   }
 
-  const control = await startControl(origin, command);
+  const control = await startControl({ origin, serverUrl: server.url, run: command });
   await server.refresh();
 
   return {

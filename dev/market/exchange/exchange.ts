@@ -62,7 +62,7 @@ function toRefusal(error: unknown, host: Host): Refusal {
 export async function startExchange(options: ExchangeOptions = {}): Promise<Exchange> {
   const { stock = fixtures, clock = Date, drift = false } = options;
   const floor = new Floor(stock, clock);
-  const faults = new Map<SourceName, ExchangeFault>();
+  let injected: { fault: ExchangeFault; source?: SourceName } | null = null;
   const requests = new Map<string, number>();
 
   const app = Fastify({
@@ -76,7 +76,7 @@ export async function startExchange(options: ExchangeOptions = {}): Promise<Exch
       const path = host.prefix + name;
       app.get<{ Params: { key: string } }>(path, async (request, reply) => {
         requests.set(path, (requests.get(path) ?? 0) + 1);
-        const fault = faults.get(host.source);
+        const fault = (injected?.source ?? host.source) === host.source && injected?.fault;
         try {
           if (request.url.length > LONGEST_TARGET) throw new Refusal(414, 'request target too long');
           await (fault ? MISBEHAVIOURS[fault](reply, host, () => route(request)) : sendJson(reply, route(request)));
@@ -89,17 +89,13 @@ export async function startExchange(options: ExchangeOptions = {}): Promise<Exch
   }
 
   function command(given: Command): void {
-    if (given.type === 'fault') {
-      if (given.at === 'server') return;
-      for (const source of given.source ? [given.source] : SOURCE_NAMES) faults.set(source, given.fault);
-    } else if ('id' in given) {
+    if ('id' in given) {
       const market = floor.find(given.id);
       if (!market) throw new CommandRefused(`The stand-in has no question ${given.id}.`);
-      floor.change(market, changeFor(given, market, clock.now()));
-    } else {
-      faults.clear();
-      if (given.type === 'reset') floor.reset();
+      return floor.change(market, changeFor(given, market, clock.now()));
     }
+    injected = given.type === 'fault' && given.at === 'exchange' ? given : null;
+    if (given.type === 'reset') floor.reset();
   }
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });

@@ -1,0 +1,12 @@
+import { expect } from '@playwright/test';
+
+/** Presses a button in the developer panel's drawer, waits for its work to end and shuts the drawer again. */
+export async function pressInPanel(page, name, expectedStatus) {
+  await page.getByRole('button', { name: 'Developer panel' }).click();
+  const drawer = page.getByRole('dialog', { name: 'Developer panel' });
+  await drawer.getByRole('button', { name, exact: true }).click();
+  await expect(drawer.getByRole('status')).toHaveText(expectedStatus);
+  await drawer.getByRole('button', { name: 'Hide the panel' }).click();
+}
+
+export const loadSampleTrackRecord = (page) => pressInPanel(page, 'Load a sample track record', /^Added \d+ dossiers/);
