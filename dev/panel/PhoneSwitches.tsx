@@ -7,7 +7,7 @@ import { Section } from './controls';
 
 const SWITCHES: [keyof Switches, string][] = [
   ['isOffline', 'Go offline'],
-  ['isCameraDenied', 'Deny the camera'],
+  ['isCameraDenied', 'Deny camera'],
   ['isDiskFull', 'Fill the disk'],
   ['arePhotosDenied', 'Deny photos'],
 ];

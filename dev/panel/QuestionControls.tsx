@@ -80,7 +80,7 @@ export function QuestionControls({ id, question, send }: QuestionControlsProps) 
           </span>
         </div>
       ) : (
-        <p className="subject empty">Open a question or a dossier to decide its fate.</p>
+        <p className="subject empty">Open a question to settle it here.</p>
       )}
       <div className="actions">
         {PLACES.map((actions) => {

@@ -30,8 +30,15 @@
     flex-wrap: wrap;
     align-items: center;
     column-gap: var(--space-md);
-    padding-right: var(--space-xxl);
 
+    .drawer & {
+      padding-right: var(--space-xxl);
+
+      & h1 {
+        font: var(--font-title);
+        line-height: 36px;
+      }
+    }
     & + p {
       color: var(--secondary);
       font: var(--font-prose);
@@ -66,7 +73,6 @@
 
   & .button {
     min-height: 36px;
-    padding: 0 var(--space-sm);
     border: 1px solid var(--line);
     border-radius: var(--radius-control);
     background: var(--background);
@@ -149,7 +155,8 @@
 
   & .switches {
     display: grid;
-    grid-template-columns: auto auto;
+    grid-template-columns: 1fr 1fr;
+    white-space: nowrap;
 
     & label {
       display: flex;
@@ -186,7 +193,7 @@
 
   & .hop {
     display: grid;
-    grid-template-columns: 1fr 17% 17% max(72px, 23%);
+    grid-template-columns: 1fr 16% 16% max(64px, 22%);
     align-items: center;
     gap: var(--space-sm);
   }

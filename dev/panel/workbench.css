@@ -96,7 +96,7 @@
 }
 
 .drawer {
-  width: min(392px, 100vw - var(--space-xl));
+  width: min(392px, 100vw - var(--space-lg));
   max-width: none;
   height: 100%;
   max-height: none;
