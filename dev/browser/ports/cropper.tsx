@@ -1,4 +1,5 @@
 import 'react-image-crop/dist/ReactCrop.css';
+import './cropper.css';
 
 import type { PercentCrop } from 'react-image-crop';
 import type { Cropper } from '../../../packages/app/src/ports/photos';
@@ -24,6 +25,7 @@ function CropPage({ uri, onDone }: { uri: string; onDone: (crop: PercentCrop) =>
           crop={crop}
           onChange={(_pixels, percent) => setCrop(percent)}
           keepSelection
+          ruleOfThirds
           minWidth={24}
           minHeight={24}
           style={{ maxHeight: '100cqh' }}
