@@ -8,8 +8,8 @@ import { browserBundleConfig } from '../../dev/browser/viteConfig';
 
 // After a deliberate change: npx playwright test pictures --update-snapshots, then look at test/pictures/expected.
 
-const pathOf = (relative) => fileURLToPath(new URL(relative, import.meta.url));
-const albums = readdirSync(pathOf('../pictures')).filter((file) => file.endsWith('.scenes.tsx'));
+const resolvePath = (relative) => fileURLToPath(new URL(relative, import.meta.url));
+const sceneFiles = readdirSync(resolvePath('../pictures')).filter((file) => file.endsWith('.scenes.tsx'));
 
 // One worker, so that the gallery is built once.
 test.describe.configure({ mode: 'default' });
@@ -18,9 +18,14 @@ let gallery;
 test.beforeAll(async () => {
   const config = {
     ...browserBundleConfig(),
-    root: pathOf('../pictures/gallery'),
+    root: resolvePath('../pictures/gallery'),
     logLevel: 'error',
-    build: { outDir: pathOf('../../build/gallery'), emptyOutDir: true, minify: false, reportCompressedSize: false },
+    build: {
+      outDir: resolvePath('../../build/gallery'),
+      emptyOutDir: true,
+      minify: false,
+      reportCompressedSize: false,
+    },
     preview: { host: '127.0.0.1', port: 0 },
   };
   await build(config);
@@ -28,10 +33,10 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => gallery.close());
 
-for (const album of albums) {
-  test(`the ${album.split('.')[0]} charts match their pictures in both themes`, async ({ page }) => {
+for (const sceneFile of sceneFiles) {
+  test(`the ${sceneFile.split('.')[0]} charts match their pictures in both themes`, async ({ page }) => {
     await page.goto(gallery.resolvedUrls.local[0]);
-    const pictures = await page.evaluate(async (file) => (await globalThis.gallery).drawAlbum(file), album);
+    const pictures = await page.evaluate(async (file) => (await globalThis.gallery).renderScenes(file), sceneFile);
 
     expect(Object.keys(pictures)).not.toEqual([]);
     for (const [name, png] of Object.entries(pictures)) {

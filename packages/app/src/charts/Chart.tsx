@@ -1,41 +1,39 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import type { Easel, Typefaces } from './easel';
+import type { ChartContextValue } from './chartContext';
 
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from '@nanostores/react';
 import { Canvas } from '@shopify/react-native-skia';
-import { once } from 'es-toolkit';
-import { atom, onMount } from 'nanostores';
 
 import { useColours } from '../theme';
-import { createEasel, EaselContext, loadTypefaces } from './easel';
-
-const $typefaces = atom<Typefaces | undefined>();
-onMount(
-  $typefaces,
-  once(() => void loadTypefaces().then((typefaces) => $typefaces.set(typefaces))),
-);
+import { ChartContext, createChartContextValue } from './chartContext';
+import { useTypefaces } from './fonts';
 
 interface ChartProps {
   height: number;
-  /** What a screen reader says in the chart's place. Null where text laid over the chart says it all. */
+  /** The accessibility label. Null hides the chart from screen readers, for when adjacent text has the same data. */
   summary: string | null;
 }
 
-/** A canvas as wide as its parent. Its children are layers, which draw with `useEasel()`. */
+/** A canvas as wide as its parent. Its children are Skia layers, which call `useChartContext()`. */
 export function Chart({ children, ...props }: PropsWithChildren<ChartProps>) {
-  return <ChartArea {...props}>{(easel) => <ChartCanvas easel={easel}>{children}</ChartCanvas>}</ChartArea>;
+  return (
+    <ChartContainer {...props}>{(context) => <ChartCanvas context={context}>{children}</ChartCanvas>}</ChartContainer>
+  );
 }
 
-/** The outer half of `Chart`, for a chart whose gestures need its geometry too. */
-export function ChartArea({ height, summary, children }: ChartProps & { children: (easel: Easel) => ReactNode }) {
+interface ChartContainerProps extends ChartProps {
+  children: (context: ChartContextValue) => ReactNode;
+}
+
+/** Measures the chart. Use it with `ChartCanvas` when gestures or overlays outside the canvas need the geometry. */
+export function ChartContainer({ height, summary, children }: ChartContainerProps) {
   const colours = useColours();
-  const typefaces = useStore($typefaces);
+  const typefaces = useTypefaces();
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
-  const easel = useMemo(
-    () => (typefaces && width > 0 ? createEasel(typefaces, { width, height, colours, fontScale }) : undefined),
+  const context = useMemo(
+    () => typefaces && createChartContextValue(typefaces, { width, height, colours, fontScale }),
     [typefaces, width, height, colours, fontScale],
   );
 
@@ -45,15 +43,15 @@ export function ChartArea({ height, summary, children }: ChartProps & { children
       style={{ height }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {easel && children(easel)}
+      {context && width > 0 && children(context)}
     </View>
   );
 }
 
-export function ChartCanvas({ easel, children }: PropsWithChildren<{ easel: Easel }>) {
+export function ChartCanvas({ context, children }: PropsWithChildren<{ context: ChartContextValue }>) {
   return (
     <Canvas style={styles.canvas}>
-      <EaselContext value={easel}>{children}</EaselContext>
+      <ChartContext value={context}>{children}</ChartContext>
     </Canvas>
   );
 }

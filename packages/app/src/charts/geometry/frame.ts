@@ -3,15 +3,16 @@ export interface Point {
   y: number;
 }
 
-/** All that geometry knows of a canvas: its size, and how much room words take on it. */
+/** The canvas size and text metrics. Geometry depends on nothing else, so it runs without Skia. */
 export interface Frame {
   width: number;
   height: number;
   fontSize: number;
-  widthOf: (text: string) => number;
+  /** The width of `text` in the strong font, which is the wider of the two. */
+  measureText: (text: string) => number;
 }
 
-/** The edges of the area that holds the data. Axes are drawn outside it. */
+/** The bounds of the data area. Axes are drawn outside it. */
 export interface Plot {
   left: number;
   right: number;
@@ -19,21 +20,22 @@ export interface Plot {
   bottom: number;
 }
 
-/** Between the plot and whatever stands on an axis. */
+/** The gap between the plot and an axis's labels or tags. */
 export const AXIS_GAP = 4;
 export const TAG_PADDING = 6;
 
-export const tagHeight = ({ fontSize }: Frame): number => fontSize + 7;
+export const getTagHeight = ({ fontSize }: Frame): number => fontSize + 7;
 
-export const tagWidth = ({ widthOf }: Frame, text: string): number => Math.ceil(widthOf(text)) + 2 * TAG_PADDING;
+export const getTagWidth = ({ measureText }: Frame, text: string): number =>
+  Math.ceil(measureText(text)) + 2 * TAG_PADDING;
 
-/** Leaves a lane below for one axis and, given its widest label, a lane at the right for the other. */
-export function plotWithin(frame: Frame, { rightLabel, top }: { rightLabel?: string; top?: number } = {}): Plot {
-  const rightLane = rightLabel === undefined ? 0 : tagWidth(frame, rightLabel) + AXIS_GAP;
+/** Reserves a margin for the bottom axis and, if `rightLabel` (its widest label) is given, for the right axis. */
+export function getPlotBounds(frame: Frame, { rightLabel, top }: { rightLabel?: string; top?: number } = {}): Plot {
+  const rightMargin = rightLabel === undefined ? 0 : getTagWidth(frame, rightLabel) + AXIS_GAP;
   return {
     left: 0,
-    right: Math.max(1, frame.width - rightLane),
-    top: top ?? tagHeight(frame) / 2,
-    bottom: frame.height - tagHeight(frame) - AXIS_GAP,
+    right: Math.max(1, frame.width - rightMargin),
+    top: top ?? getTagHeight(frame) / 2,
+    bottom: frame.height - getTagHeight(frame) - AXIS_GAP,
   };
 }

@@ -1,20 +1,20 @@
 import type { Frame } from './frame';
 
-/** `at` is a place on the canvas, along the tick's own axis. */
 export interface Tick {
-  at: number;
+  /** The canvas coordinate along the tick's axis. */
+  position: number;
   label: string;
 }
 
-const LABEL_GAP = 10;
+const MIN_LABEL_GAP = 10;
 
-/** The ticks of a bottom axis whose labels stand whole between `from` and `to`, clear of each other. */
-export function legibleTicks(ticks: Tick[], { widthOf }: Frame, from: number, to: number): Tick[] {
-  let free = from;
-  return ticks.filter(({ at, label }) => {
-    const half = widthOf(label) / 2;
-    if (at - half < free || at + half > to) return false;
-    free = at + half + LABEL_GAP;
+/** Keeps the ticks of a bottom axis whose centred labels fit within [`minX`, `maxX`] without overlapping. */
+export function removeOverlappingTicks(ticks: Tick[], { measureText }: Frame, minX: number, maxX: number): Tick[] {
+  let nextFreeX = minX;
+  return ticks.filter(({ position, label }) => {
+    const halfWidth = measureText(label) / 2;
+    if (position - halfWidth < nextFreeX || position + halfWidth > maxX) return false;
+    nextFreeX = position + halfWidth + MIN_LABEL_GAP;
     return true;
   });
 }

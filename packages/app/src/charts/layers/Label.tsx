@@ -3,28 +3,30 @@ import type { Point } from '../geometry/frame';
 
 import { Text } from '@shopify/react-native-skia';
 
-import { useEasel } from '../easel';
+import { useChartContext } from '../chartContext';
+import { measureTextWidth } from '../fonts';
 
-const SHARE_BEFORE_ANCHOR = { left: 0, center: 0.5, right: 1 };
-/** Half the height of Inter's capitals and figures, in ems. */
-export const BASELINE_DROP = 0.364;
+const ANCHOR_RATIOS = { left: 0, center: 0.5, right: 1 };
+/** Half of Inter's cap height, in ems. */
+export const BASELINE_OFFSET = 0.364;
 
 interface LabelProps extends Point {
   text: string;
-  align?: keyof typeof SHARE_BEFORE_ANCHOR;
+  align?: keyof typeof ANCHOR_RATIOS;
   tone?: Colour;
   isStrong?: boolean;
 }
 
-/** One line of text, whose middle is at `y`. */
+/** One line of text, vertically centred on `y`. */
 export function Label({ x, y, text, align = 'center', tone = 'muted', isStrong }: LabelProps) {
-  const { colours, fonts, fontSize, widthOf } = useEasel();
+  const { colours, fonts, fontSize } = useChartContext();
+  const font = isStrong ? fonts.strong : fonts.regular;
   return (
     <Text
-      x={x - widthOf(text) * SHARE_BEFORE_ANCHOR[align]}
-      y={y + fontSize * BASELINE_DROP}
+      x={x - measureTextWidth(font, text) * ANCHOR_RATIOS[align]}
+      y={y + fontSize * BASELINE_OFFSET}
       text={text}
-      font={isStrong ? fonts.strong : fonts.regular}
+      font={font}
       color={colours[tone]}
     />
   );

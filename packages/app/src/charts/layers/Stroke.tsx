@@ -2,13 +2,13 @@ import type { Colour } from '../../theme';
 
 import { DashPathEffect, Path } from '@shopify/react-native-skia';
 
-import { useEasel } from '../easel';
+import { useChartContext } from '../chartContext';
 
 const LINE_WIDTH = 1.5;
-const DASHES = [4, 3];
+export const DASH_INTERVALS = [4, 3];
 
 interface StrokeProps {
-  /** In SVG's notation, as d3-shape writes it. */
+  /** SVG path data, as d3-shape generates it. */
   path: string;
   tone: Colour;
   width?: number;
@@ -17,8 +17,8 @@ interface StrokeProps {
 
 export function Stroke({ path, tone, width = LINE_WIDTH, isDashed }: StrokeProps) {
   return (
-    <Path path={path} style="stroke" strokeWidth={width} strokeJoin="round" color={useEasel().colours[tone]}>
-      {isDashed && <DashPathEffect intervals={DASHES} />}
+    <Path path={path} style="stroke" strokeWidth={width} strokeJoin="round" color={useChartContext().colours[tone]}>
+      {isDashed && <DashPathEffect intervals={DASH_INTERVALS} />}
     </Path>
   );
 }

@@ -4,8 +4,8 @@ import type { Point } from '../geometry/frame';
 import { RoundedRect } from '@shopify/react-native-skia';
 import { clamp } from 'es-toolkit';
 
-import { useEasel } from '../easel';
-import { tagHeight, tagWidth } from '../geometry/frame';
+import { useChartContext } from '../chartContext';
+import { getTagHeight, getTagWidth } from '../geometry/frame';
 import { Label } from './Label';
 
 export const TAG_RADIUS = 2;
@@ -16,12 +16,12 @@ interface TagProps extends Point {
   minWidth?: number;
 }
 
-/** A filled label centred on a point, or as near to it as the canvas's sides allow. */
+/** A filled label centred on (`x`, `y`), clamped horizontally to the canvas. */
 export function Tag({ x, y, text, tone, minWidth = 0 }: TagProps) {
-  const easel = useEasel();
-  const width = Math.max(tagWidth(easel, text), minWidth);
-  const height = tagHeight(easel);
-  const left = clamp(x - width / 2, 0, easel.width - width);
+  const context = useChartContext();
+  const width = Math.max(getTagWidth(context, text), minWidth);
+  const height = getTagHeight(context);
+  const left = clamp(x - width / 2, 0, context.width - width);
   return (
     <>
       <RoundedRect
@@ -30,7 +30,7 @@ export function Tag({ x, y, text, tone, minWidth = 0 }: TagProps) {
         width={width}
         height={height}
         r={TAG_RADIUS}
-        color={easel.colours[tone]}
+        color={context.colours[tone]}
       />
       <Label x={left + width / 2} y={y} text={text} tone="background" isStrong />
     </>

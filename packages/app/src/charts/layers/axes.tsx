@@ -4,7 +4,7 @@ import type { Tick } from '../geometry/ticks';
 import { Rect } from '@shopify/react-native-skia';
 
 import { size } from '../../theme';
-import { useEasel } from '../easel';
+import { useChartContext } from '../chartContext';
 import { AXIS_GAP } from '../geometry/frame';
 import { Label } from './Label';
 
@@ -15,18 +15,25 @@ interface AxisProps {
 
 /** A hairline across the plot at each tick of the right-hand axis. */
 export function Grid({ plot: { left, right }, ticks }: AxisProps) {
-  const { colours } = useEasel();
-  return ticks.map(({ at }) => (
-    <Rect key={at} x={left} y={Math.floor(at)} width={right - left} height={size.hairline} color={colours.grid} />
+  const { colours } = useChartContext();
+  return ticks.map(({ position }) => (
+    <Rect
+      key={position}
+      x={left}
+      y={Math.floor(position)}
+      width={right - left}
+      height={size.hairline}
+      color={colours.grid}
+    />
   ));
 }
 
 export function RightAxis({ plot, ticks }: AxisProps) {
-  const x = (plot.right + AXIS_GAP + useEasel().width) / 2;
-  return ticks.map(({ at, label }) => <Label key={at} x={x} y={at} text={label} />);
+  const x = (plot.right + AXIS_GAP + useChartContext().width) / 2;
+  return ticks.map(({ position, label }) => <Label key={position} x={x} y={position} text={label} />);
 }
 
 export function BottomAxis({ plot, ticks }: AxisProps) {
-  const y = (plot.bottom + AXIS_GAP + useEasel().height) / 2;
-  return ticks.map(({ at, label }) => <Label key={at} x={at} y={y} text={label} />);
+  const y = (plot.bottom + AXIS_GAP + useChartContext().height) / 2;
+  return ticks.map(({ position, label }) => <Label key={position} x={position} y={y} text={label} />);
 }
