@@ -1,0 +1,150 @@
+import { sumBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { buildLadder, findChangedLevels, findLevelAtOrBetter, listLevels } from './ladder';
+import { findLevelAtReading, getNearTotal, getSpread } from './measures';
+import { getScaleMax } from './scale';
+
+const toBids = (sizeByPrice) => Object.entries(sizeByPrice).map(([price, size]) => ({ price: Number(price), size }));
+const createLadder = (yes, no = {}) => buildLadder({ yes: toBids(yes), no: toBids(no) });
+
+const ladder = createLadder({ 61: 100, 60: 300, 58: 600 }, { 37: 50, 30: 150, 20: 800 });
+
+const bidsArbitrary = fc.array(
+  fc.record({
+    price: fc.integer({ min: 1, max: 99 }),
+    size: fc.oneof(fc.constant(0), fc.nat(1000), fc.integer({ min: 1e6, max: 1e11 })),
+  }),
+  { maxLength: 150, size: 'max' },
+);
+const bookArbitrary = fc.record({ yes: bidsArbitrary, no: bidsArbitrary });
+const checkBooks = (predicate) => fc.assert(fc.property(bookArbitrary, predicate), { seed: 4 });
+const checkSides = (predicate) =>
+  checkBooks((book) => Object.entries(buildLadder(book)).forEach(([side, levels]) => predicate(levels, book[side])));
+
+describe('a ladder built from unsorted, repeated, zero and huge bids', () => {
+  test('has each price once, best first', () => {
+    checkSides((levels) => {
+      const prices = levels.map(({ price }) => price);
+      expect(prices).toEqual([...new Set(prices)].sort((a, b) => b - a));
+    });
+  });
+
+  test('conserves size', () => {
+    checkSides((levels, bids) => expect(sumBy(levels, ({ size }) => size)).toBe(sumBy(bids, ({ size }) => size)));
+  });
+
+  test('has strictly rising totals', () => {
+    checkSides((levels) => {
+      expect(levels.filter(({ total }, index) => total <= (levels[index - 1]?.total ?? 0))).toEqual([]);
+    });
+  });
+
+  test('gives each level the total and average of the bids at its price or better', () => {
+    checkSides((levels, bids) => {
+      const expected = levels.map((level) => {
+        const included = bids.filter(({ price }) => price >= level.price);
+        const total = sumBy(included, ({ size }) => size);
+        return [total, sumBy(included, ({ price, size }) => price * size) / total];
+      });
+      expect(levels.map(({ total, averagePrice }) => [total, averagePrice])).toEqual(expected);
+    });
+  });
+});
+
+test('listLevels orders both sides by Yes price', () => {
+  expect(listLevels(ladder).map(({ yesPrice }) => yesPrice)).toEqual([58, 60, 61, 63, 70, 80]);
+});
+
+test.each([
+  ['the level at the price', 60, 'yes:60'],
+  ['the next better level for a price with none', 59, 'yes:60'],
+  ['nothing for a price above the best bid', 62, undefined],
+])('findLevelAtOrBetter returns %s', (_title, price, expectedKey) => {
+  expect(findLevelAtOrBetter(ladder.yes, price)?.key).toBe(expectedKey);
+});
+
+describe('findChangedLevels', () => {
+  const getChangedKeys = (previous, next) => findChangedLevels(previous, next).map(({ key }) => key);
+
+  test('reports a resized level, but not the deeper levels whose totals moved with it', () => {
+    expect(getChangedKeys(createLadder({ 61: 5, 60: 7 }), createLadder({ 61: 6, 60: 7 }))).toEqual(['yes:61']);
+  });
+
+  test('reports a new level, but not the levels that it pushed down a row', () => {
+    expect(getChangedKeys(createLadder({ 60: 7 }), createLadder({ 61: 7, 60: 7 }))).toEqual(['yes:61']);
+  });
+
+  test('distinguishes the two sides at one price', () => {
+    expect(getChangedKeys(createLadder({ 40: 7 }), createLadder({ 40: 7 }, { 40: 7 }))).toEqual(['no:40']);
+  });
+});
+
+test.each([
+  ['the gap between the best bids', { 61: 1 }, { 37: 1 }, 2],
+  ['0 when the rounded bids meet', { 1: 1 }, { 99: 1 }, 0],
+  ['0 when the rounded bids cross', { 62: 1 }, { 39: 1 }, 0],
+  ['null for a one-sided book', {}, { 37: 1 }, null],
+])('getSpread returns %s', (_title, yes, no, expected) => {
+  expect(getSpread(createLadder(yes, no))).toBe(expected);
+});
+
+describe('getNearTotal', () => {
+  test('includes a level ten points from the best bid and excludes one at eleven', () => {
+    expect(getNearTotal(createLadder({ 61: 1, 51: 10, 50: 100 }).yes)).toBe(11);
+  });
+
+  test('is 0 for an empty side', () => {
+    expect(getNearTotal([])).toBe(0);
+  });
+});
+
+describe('findLevelAtReading', () => {
+  test.each([
+    [70, 'no', 200],
+    [69, 'no', 50],
+    [100, 'no', 1000],
+    [60, 'yes', 400],
+    [0, 'yes', 1000],
+  ])('a reading of %i is beyond %s bids totalling %i', (reading, side, total) => {
+    expect(findLevelAtReading(ladder, reading)).toMatchObject({ side, total });
+  });
+
+  test('finds nothing for a reading inside the spread', () => {
+    expect(findLevelAtReading(ladder, 62)).toBeUndefined();
+  });
+
+  test('finds nothing for a reading where the best bids meet', () => {
+    expect(findLevelAtReading(createLadder({ 62: 5 }, { 38: 5 }), 62)).toBeUndefined();
+  });
+
+  test('finds nothing for a reading on the empty side of a one-sided book', () => {
+    expect(findLevelAtReading(createLadder({ 61: 5 }), 90)).toBeUndefined();
+  });
+});
+
+describe('getScaleMax', () => {
+  test.each([
+    ['is the largest total of an even book', { 61: 100, 40: 150 }, { 37: 120 }, 250],
+    ['excludes a huge order at price 1', { 61: 100, 60: 200, 1: 3e7 }, { 37: 120, 1: 2e7 }, 300],
+    ['excludes a huge order at price 1 that is near the market', { 4: 100, 1: 3e7 }, { 95: 120 }, 120],
+    ['excludes a huge order at price 1 that is the best bid', { 1: 7e6 }, { 99: 170, 98: 60, 1: 3e7 }, 230],
+    ['excludes a huge order at any price far from the market', { 61: 100, 3: 3e7 }, { 37: 120 }, 120],
+    ['includes price 1 when the book holds nothing else', { 1: 500 }, { 1: 900 }, 900],
+    ['is 1 for an empty book', {}, {}, 1],
+  ])('%s', (_title, yes, no, expected) => {
+    expect(getScaleMax(createLadder(yes, no))).toBe(expected);
+  });
+
+  test('fits the levels near the market into between a third and all of the scale', () => {
+    checkBooks((book) => {
+      const sides = Object.values(buildLadder(book));
+      const nearTotal = Math.max(...sides.map((levels) => getNearTotal(levels.filter(({ price }) => price > 1))));
+      fc.pre(nearTotal > 0);
+      const fraction = nearTotal / getScaleMax(buildLadder(book));
+      expect(fraction).toBeGreaterThan(0.333);
+      expect(fraction).toBeLessThanOrEqual(1);
+    });
+  });
+});
