@@ -40,7 +40,7 @@ const DEEDS = {
   restore(store, question, n, phone) {
     const clipping = { id: crypto.randomUUID(), width: n + 1, height: 1, caption: '', createdAt: question.fetchedAt };
     const dossier = revised(aDossier({ question, clippings: [clipping] }), { reading: n });
-    return store.adopt({ dossiers: [dossier], tags: [], photos: new Map([[clipping.id, phone.takePhoto()]]) });
+    return store.importDossiers({ dossiers: [dossier], tags: [], photos: new Map([[clipping.id, phone.takePhoto()]]) });
   },
 };
 

@@ -1,10 +1,11 @@
 import type { Clipping, Dossier, Entry, Subject, Tag } from '@foreword/domain/dossier';
 import type { Question } from '@foreword/domain/market';
+import type { OnProgress } from '../ports/files';
 import type { CroppedPhoto } from '../ports/photos';
 import type { ClippingFiles } from './storage/clippingFiles';
 import type { Shelf } from './storage/shelf';
 
-import { uniq } from 'es-toolkit';
+import { chunk, uniq, uniqBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 
 import { amendDossier, entryRules, openDossier, subjectOf, tagIdentity, tagNameRule } from '@foreword/domain/dossier';
@@ -18,6 +19,8 @@ export interface Desk {
 }
 
 export class TagNameTaken extends Error {}
+
+const QUESTIONS_PER_PROGRESS_STEP = 200;
 
 /** The tag that each name stands for, and those among them that do not exist yet. */
 function resolveTags(shelf: Shelf, names: string[]): { tags: Tag[]; created: Tag[] } {
@@ -42,7 +45,7 @@ export async function save(desk: Desk, question: Subject, entry: Entry, market: 
     : openDossier(uuid(), question, { content, market, now });
 
   await shelf.write({ tags: created, dossiers: [dossier], endsDraftOf: question.id });
-  await clippingFiles.release(question.id);
+  await clippingFiles.removeUnused([question.id]);
   return dossier;
 }
 
@@ -65,7 +68,7 @@ export async function addClipping(desk: Desk, question: Subject, entry: Entry, p
 
 export async function discardDraft({ shelf, clippingFiles }: Desk, questionId: string) {
   await shelf.remove('draft', questionId);
-  await clippingFiles.release(questionId);
+  await clippingFiles.removeUnused([questionId]);
 }
 
 /** Applies one of the domain's rules to these questions' dossiers, and writes only those that it changed. */
@@ -81,20 +84,41 @@ export async function update({ shelf, now }: Desk, questionIds: string[], rule: 
 /** Deletes these questions' dossiers with their drafts and photos. Tags remain. */
 export async function remove({ shelf, clippingFiles }: Desk, questionIds: string[]) {
   await shelf.removeQuestions(questionIds);
-  for (const id of questionIds) await clippingFiles.release(id);
+  await clippingFiles.removeUnused(questionIds);
 }
 
-export async function removeAll(desk: Desk) {
+export async function removeAll(desk: Desk, onProgress?: OnProgress) {
   const records = [...desk.shelf.dossiers.all(), ...desk.shelf.drafts.all()];
-  await remove(desk, uniq(records.map(({ question }) => question.id)));
+  const batches = chunk(uniq(records.map(({ question }) => question.id)), QUESTIONS_PER_PROGRESS_STEP);
+  for (const [index, questionIds] of batches.entries()) {
+    await remove(desk, questionIds);
+    onProgress?.((index + 1) / batches.length);
+  }
 }
 
-export async function renameTag({ shelf }: Desk, id: string, typed: string) {
-  const name = tagNameRule.parse(typed);
+/** Drafts hold tags by name, so saving one would otherwise create the old tag again. */
+async function replaceTagInDrafts(shelf: Shelf, oldName: string, newNames: string[]) {
+  const isOldName = (name: string) => tagIdentity(name) === tagIdentity(oldName);
+  for (const draft of shelf.drafts.all().filter(({ entry }) => entry.tags.some(isOldName))) {
+    const tags = draft.entry.tags.flatMap((name) => (isOldName(name) ? newNames : name));
+    await shelf.write({ draft: { ...draft, entry: { ...draft.entry, tags: uniqBy(tags, tagIdentity) } } });
+  }
+}
+
+export async function renameTag({ shelf }: Desk, id: string, inputName: string) {
+  const name = tagNameRule.parse(inputName);
   const isTaken = shelf.tags.all().some((tag) => tag.id !== id && tagIdentity(tag.name) === tagIdentity(name));
   if (isTaken) throw new TagNameTaken();
+  const oldTag = shelf.tags.get(id);
+  if (!oldTag) return;
   await shelf.write({ tags: [{ id, name }] });
+  await replaceTagInDrafts(shelf, oldTag.name, [name]);
 }
 
-/** One row goes, however many dossiers carry the tag: an id that names no tag is no link. */
-export const removeTag = ({ shelf }: Desk, id: string) => shelf.remove('tag', id);
+/** Removes only the tags' own rows: dossiers keep the ids, and an id without a tag is ignored. */
+export async function removeTags({ shelf }: Desk, ids: string[]) {
+  for (const tag of ids.flatMap((id) => shelf.tags.get(id) ?? [])) {
+    await shelf.remove('tag', tag.id);
+    await replaceTagInDrafts(shelf, tag.name, []);
+  }
+}

@@ -8,6 +8,12 @@ import { chunk, noop } from 'es-toolkit';
 import { needsCheck, withQuestion, withQuestionMissing } from '@foreword/domain/dossier';
 import { MAX_IDS_PER_LOOKUP } from '@foreword/domain/market';
 
+const QUERY_KEY = ['settlement'];
+
+/** Runs the check now, for dossiers that were imported since the last one. */
+export const recheckSettlements = ({ queryClient }: Pick<MarketService, 'queryClient'>) =>
+  queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+
 /**
  * Keeps dossiers in step with their questions. The check is a query that is always watched, so it runs now, on
  * return to the foreground and with every refresh, and backs off like any other. Start it once dossiers have loaded.
@@ -37,7 +43,7 @@ export function watchSettlements(
   // News that cannot be stored, on a full disk, is still news at the next check.
   market.$arrivals.listen((questions) => void learnFrom(questions).catch(noop));
   new QueryObserver(market.queryClient, {
-    queryKey: ['settlement'],
+    queryKey: QUERY_KEY,
     queryFn: check,
     staleTime: 0,
     refetchOnWindowFocus: 'always',

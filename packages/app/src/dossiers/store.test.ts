@@ -161,7 +161,7 @@ describe('tags', () => {
     await expect(store.renameTag(islands.id, 'transport')).rejects.toThrow(TagNameTaken);
     await store.renameTag(transport.id, 'transport');
     expect(tagNames(store, bridge)).toEqual(['transport']);
-    await store.removeTag(transport.id);
+    await store.removeTags([transport.id]);
     expect(tagNames(store, ferry)).toEqual(['Islands']);
   });
 });
@@ -234,7 +234,7 @@ describe('storage that cannot be opened', () => {
   });
 });
 
-describe('adopting dossiers from elsewhere', () => {
+describe('importing dossiers', () => {
   const aClipping = () => ({ id: crypto.randomUUID(), width: 4, height: 3, caption: '', createdAt: ferry.fetchedAt });
 
   it('replaces the dossier on the question whole, joins tags by name and drops clippings with no photo', async () => {
@@ -245,7 +245,7 @@ describe('adopting dossiers from elsewhere', () => {
     const clippings = [aClipping(), aClipping()];
     const dossier = aDossier({ reading: 5, clippings, tagIds: tags.map(({ id }) => id) });
 
-    await store.adopt({ dossiers: [dossier], tags, photos: new Map([[clippings[0].id, phone.takePhoto()]]) });
+    await store.importDossiers({ dossiers: [dossier], tags, photos: new Map([[clippings[0].id, phone.takePhoto()]]) });
     expect(store.get(ferry.id)).toMatchObject({
       id: dossier.id,
       revisions: dossier.revisions,
@@ -260,7 +260,7 @@ describe('adopting dossiers from elsewhere', () => {
     const store = await phone.launch();
     const { clippings } = await saveWithPhoto(phone, store, bridge);
     const before = new Map(phone.disk);
-    await store.adopt({
+    await store.importDossiers({
       dossiers: [aDossier({ clippings })],
       tags: [],
       photos: new Map([[clippings[0].id, phone.takePhoto()]]),
@@ -273,7 +273,7 @@ describe('adopting dossiers from elsewhere', () => {
   it('stores a dossier with more revisions than one batch holds', async () => {
     const phone = aPhone();
     const dossier = range(900).reduce((last, index) => revised(last, { reading: index % 2 }), aDossier());
-    await (await phone.launch()).adopt({ dossiers: [dossier], tags: [], photos: new Map() });
+    await (await phone.launch()).importDossiers({ dossiers: [dossier], tags: [], photos: new Map() });
     expect((await phone.launch()).get(ferry.id)).toEqual(dossier);
   });
 });

@@ -7,8 +7,8 @@ import type { Desk } from './changes';
 import { Mutex } from 'es-toolkit';
 import { atom, computed } from 'nanostores';
 
-import { adopt } from './adopt';
 import * as changes from './changes';
+import { importDossiers } from './importDossiers';
 import { trackClippingFiles } from './storage/clippingFiles';
 import { NewerFormat } from './storage/readShelf';
 import { openShelf } from './storage/shelf';
@@ -80,8 +80,9 @@ export function createDossierStore({ storage, files, clock }: { storage: KeyValu
     remove: inTurn(changes.remove),
     removeAll: inTurn(changes.removeAll),
     renameTag: inTurn(changes.renameTag),
-    removeTag: inTurn(changes.removeTag),
-    adopt: inTurn(adopt),
+    removeTags: inTurn(changes.removeTags),
+    importDossiers: inTurn(importDossiers),
+    adopt: inTurn(importDossiers),
   };
 }
 

@@ -53,14 +53,17 @@ export function trackClippingFiles(files: Files, shelf: Shelf) {
       note(questionId, clippingId);
     },
 
-    /** Deletes the question's files that neither its dossier nor its draft names any longer. */
-    async release(questionId: string) {
-      const kept = new Set(inUseBy(questionId).map(({ id }) => id));
-      const ids = onDisk.get(questionId) ?? new Set();
-      for (const id of ids) {
-        if (kept.has(id)) continue;
-        ids.delete(id);
-        await discardClipping(id);
+    /** Deletes each question's files that neither its dossier nor its draft refers to. */
+    async removeUnused(questionIds: string[]) {
+      for (const questionId of questionIds) {
+        const storedIds = onDisk.get(questionId);
+        if (!storedIds) continue;
+        const usedIds = new Set(inUseBy(questionId).map(({ id }) => id));
+        for (const id of storedIds) {
+          if (usedIds.has(id)) continue;
+          storedIds.delete(id);
+          await discardClipping(id);
+        }
       }
     },
 

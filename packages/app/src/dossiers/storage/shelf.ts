@@ -1,10 +1,12 @@
 import type { Dossier, Draft, Tag } from '@foreword/domain/dossier';
+import type { OnProgress } from '../../ports/files';
 import type { KeyValueStore } from '../../ports/storage';
 import type { TableView } from './table';
 
 import { chunk, noop } from 'es-toolkit';
 
 import { MAX_KEYS_PER_CALL } from '../../ports/storage';
+import { mapInBatches } from '../mapInBatches';
 import { readShelf } from './readShelf';
 import { encodeRow, FORMAT, FORMAT_KEY, newKey, TOMBSTONE } from './rows';
 
@@ -79,17 +81,20 @@ export async function openShelf(storage: KeyValueStore) {
     clearLitter,
 
     /** A save fits one atomic batch. A larger change takes several, and is still atomic for each dossier. */
-    async write(change: Change) {
+    async write(change: Change, onProgress?: OnProgress) {
+      // Every row is encoded before any is stored, so an invalid row rejects the whole change.
       const writes = [
         ...(change.tags ?? []).map(writeTag),
-        ...(change.dossiers ?? []).flatMap(writeDossier),
+        ...(await mapInBatches(change.dossiers ?? [], writeDossier)).flat(),
         ...(change.draft ? [writeDraft(change.draft)] : []),
         ...(change.endsDraftOf ? endDraft(change.endsDraftOf) : []),
       ];
-      for (const batch of chunk(writes, MAX_KEYS_PER_CALL - 1)) {
+      const batches = chunk(writes, MAX_KEYS_PER_CALL - 1);
+      for (const [index, batch] of batches.entries()) {
         const rows = Object.fromEntries(batch.map(({ key, text }) => [key, text]));
         await storage.setMany({ [FORMAT_KEY]: FORMAT, ...rows });
         for (const { onStored } of batch) onStored?.();
+        onProgress?.((index + 1) / batches.length);
       }
       await clearLitter();
     },
