@@ -12,6 +12,8 @@ export type Heading = Omit<Listing, 'outcomes'>;
 export interface Harvest {
   listings: Listing[];
   skipped: number;
+  /** Events that were left out for having nothing to show. */
+  bare?: number;
 }
 
 const hasOutcomes = ({ outcomes }: Listing) => outcomes.length > 0;
@@ -35,21 +37,19 @@ export const settledSince = (listings: Listing[], since: number): Listing[] =>
 export const lastSettledFirst = (listings: Listing[]): Listing[] =>
   orderBy(listings, [({ outcomes }) => Math.max(...outcomes.map(settlementTime))], ['desc']);
 
-/** Null if the source showed nothing of the event, which is not the same as showing what could not be read. */
-export function wholeEvent(eventId: string, parts: Harvest[]): Listing | null {
-  const event = mergeListings(parts.flatMap(({ listings }) => listings)).find(({ id }) => id === eventId);
-  if (event) return event;
-  if (parts.some(({ skipped }) => skipped > 0)) throw new SourceUnavailable('The event was unreadable.', 60);
-  return null;
+/** For what readers are shown, which must not pass for empty when none of it could be read. */
+export function readableListings(parts: Harvest[]): Listing[] {
+  const listings = mergeListings(parts.flatMap((part) => part.listings));
+  if (listings.length === 0 && parts.some(({ skipped }) => skipped > 0))
+    throw new SourceUnavailable('No question was readable.');
+  return listings;
 }
 
-/** Reads a page of events. One with nothing to show is left out. */
 export async function harvestEvents(rows: unknown[], readEvent: (row: unknown) => Promise<Harvest>): Promise<Harvest> {
   const parts = await mapInSlices(rows, readEvent);
-  return {
-    listings: parts.flatMap(({ listings }) => listings).filter(hasOutcomes),
-    skipped: sumBy(parts, ({ skipped }) => skipped),
-  };
+  const events = parts.flatMap(({ listings }) => listings);
+  const listings = events.filter(hasOutcomes);
+  return { listings, skipped: sumBy(parts, ({ skipped }) => skipped), bare: events.length - listings.length };
 }
 
 /**
@@ -57,16 +57,16 @@ export async function harvestEvents(rows: unknown[], readEvent: (row: unknown) =
  * so that what could not be read is never taken to have gone.
  */
 export async function* vouchFor(pages: AsyncIterable<Harvest>): AsyncGenerator<Listing[]> {
-  const total = { read: 0, skipped: 0 };
-  let spoilt = false;
-  for await (const { listings, skipped } of pages) {
+  const total = { read: 0, lost: 0 };
+  let pageSpoilt = false;
+  for await (const { listings, skipped, bare = 0 } of pages) {
     const read = sumBy(listings, ({ outcomes }) => outcomes.length);
-    spoilt ||= skipped > Math.max(read, 1);
+    pageSpoilt ||= skipped > Math.max(read, 1);
     total.read += read;
-    total.skipped += skipped;
+    total.lost += skipped + bare;
     yield listings;
   }
-  if (spoilt || total.skipped > total.read) {
-    throw new SourceUnavailable('Most of a page was unreadable: the source may have changed its format.', 60);
+  if (pageSpoilt || (total.read === 0 && total.lost > 0)) {
+    throw new SourceUnavailable('Most of a page was unreadable: the source may have changed its format.');
   }
 }

@@ -1,10 +1,12 @@
+import type { Call } from './http/call';
 import type { Client, Ticket } from './http/client';
 import type { Listing, Source, Urgency } from './source';
 
-import { isPlainObject, memoize, uniq } from 'es-toolkit';
+import { isPlainObject, isSubset, memoize, uniq } from 'es-toolkit';
 
 import { splitMarketId } from '@foreword/domain/market';
 import { batched } from './http/batches';
+import { pagesOf } from './http/pages';
 import { mergeListings } from './listings';
 
 /** A key in neither list came back unreadable, or could not be asked about. */
@@ -16,11 +18,25 @@ export interface Findings {
 
 export const keyOf = (id: string): string => splitMarketId(id).key;
 
-/** The keys that an answer leaves out. A row that is none of those asked for casts doubt on it, so then none are. */
-export function absentFrom(rows: unknown[], field: string, keys: string[]): string[] {
-  const asked = new Set<unknown>(keys);
-  const answered = new Set(rows.map((row): unknown => (isPlainObject(row) ? row[field] : undefined)));
-  return [...answered].every((key) => asked.has(key)) ? keys.filter((key) => !answered.has(key)) : [];
+interface Enquiry {
+  keys: string[];
+  /** The field of a row that holds its key. */
+  keyedBy: string;
+  call: (cursor: string | undefined) => Call<{ markets: unknown[]; cursor: string | null }>;
+}
+
+/** The markets of some keys, and the keys left out. A row that wasn't asked for casts doubt on the latter. */
+export async function enquire(client: Client, { keys, keyedBy, call }: Enquiry, ticket: Ticket) {
+  let markets: unknown[] = [];
+  let fetchedAt = '';
+  for await (const page of pagesOf((cursor) => client.get(call(cursor), cursor ? { lane: ticket.lane } : ticket))) {
+    markets = markets.concat(page.markets);
+    fetchedAt ||= page.fetchedAt;
+    if (markets.length > keys.length) break;
+  }
+  const answered = markets.map((row): unknown => (isPlainObject(row) ? row[keyedBy] : undefined));
+  const trusted = markets.length <= keys.length && isSubset(keys, answered);
+  return { markets, fetchedAt, leftOut: trusted ? keys.filter((key) => !answered.includes(key)) : [] };
 }
 
 /** Questions by id, with everyone's ids sharing the requests of their lane. */

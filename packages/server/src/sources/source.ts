@@ -49,7 +49,7 @@ export interface SourceHealth {
 export class SourceUnavailable extends Error {
   constructor(
     message: string,
-    readonly retryAfterSeconds: number,
+    readonly retryAfterSeconds = 60,
     options?: ErrorOptions,
   ) {
     super(message, options);

@@ -49,7 +49,7 @@ export class Tally {
   /** For a list that readers are shown, which must not pass for empty when none of it could be read. */
   async readSome<Item>(kind: RecordKind<Item>, rows: unknown[]): Promise<Item[]> {
     const { records, skipped } = await this.read(kind, rows);
-    if (records.length === 0 && skipped > 1) throw new SourceUnavailable(`No ${kind.name} was readable.`, 60);
+    if (records.length === 0 && skipped > 0) throw new SourceUnavailable(`No ${kind.name} was readable.`);
     return records;
   }
 

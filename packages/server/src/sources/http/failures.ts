@@ -7,7 +7,7 @@ import { FailedStatus } from './transport';
 /** The source is working, and turned this request down. */
 export class RequestRefused extends SourceUnavailable {
   constructor(readonly status: number) {
-    super(`The source refused the request with HTTP ${status}.`, 60);
+    super(`The source refused the request with HTTP ${status}.`);
   }
 }
 

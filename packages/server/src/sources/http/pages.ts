@@ -3,7 +3,7 @@ import { SourceUnavailable } from '../source';
 /** Several times the longest real list. Only a source that mints new cursors for ever gets here. */
 const MAX_PAGES = 20_000;
 
-const looping = () => new SourceUnavailable("The source's cursor leads round in a loop.", 60);
+const looping = () => new SourceUnavailable("The source's cursor leads round in a loop.");
 
 /** Follows a list to the page without a cursor. A short or empty page is not the end. */
 export async function* pagesOf<Page extends { cursor: string | null }>(

@@ -1,11 +1,12 @@
 import type { Clock } from '@foreword/domain/time';
 import type { SourcePace } from '../pace';
 
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { createGunzip } from 'node:zlib';
 
 import { parseChunked } from '@discoveryjs/json-ext';
+import { noop } from 'es-toolkit';
 import { Agent, errors, request } from 'undici';
 
 import { SECOND } from '@foreword/domain/time';
@@ -21,8 +22,6 @@ const REFUSALS = [400, 404, 422];
 
 /** Parsed in under a millisecond. */
 const CHUNK_BYTES = 2 ** 16;
-
-const parseJson = (chunks: AsyncIterable<Buffer>): Promise<unknown> => parseChunked(chunks);
 
 export class FailedStatus extends Error {
   constructor(
@@ -65,11 +64,10 @@ export function createTransport(clock: Clock, { timeout, bodyLimit }: SourcePace
       await body.dump();
       throw new FailedStatus(status, waitAskedFor(status, headers['retry-after']));
     }
-    const parsing =
-      headers['content-encoding'] === 'gzip'
-        ? pipeline(body, createGunzip({ chunkSize: CHUNK_BYTES }), meter, parseJson)
-        : pipeline(body, meter, parseJson);
-    return { status, json: await parsing };
+    const zipped = headers['content-encoding'] === 'gzip';
+    // A failure on the way reaches whoever reads the last stream, so the callback has nothing to do.
+    const chunks = zipped ? pipeline(body, createGunzip({ chunkSize: CHUNK_BYTES }), noop) : body;
+    return { status, json: await parseChunked(meter(chunks)) };
   }
 
   return { getJson, close: () => dispatcher.destroy() };

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { callOn } from '../http/call';
 import { cursorField, optionalRowsField, rowsField, timeField } from '../normalise/fields';
 
-const seriesList = z.object({ series: rowsField.nullable() });
+const seriesList = z.object({ series: rowsField.nullable().transform((rows) => rows ?? []) });
 const eventPage = z.object({ events: rowsField, cursor: cursorField });
 const oneEvent = z.object({ event: z.looseObject({}) });
 const marketPage = z.object({ markets: rowsField, cursor: cursorField });

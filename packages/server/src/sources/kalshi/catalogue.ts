@@ -7,8 +7,8 @@ import type { PageReader } from './pageReader';
 
 import { nullIfNotFound } from '../http/failures';
 import { pagesOf } from '../http/pages';
-import { lastSettledFirst, mergeListings, settledSince, vouchFor, wholeEvent } from '../listings';
-import { absentFrom, createLookup, keyOf } from '../lookup';
+import { lastSettledFirst, readableListings, settledSince, vouchFor } from '../listings';
+import { createLookup, enquire, keyOf } from '../lookup';
 import { toSeconds } from '../normalise/fields';
 
 const TICKERS_PER_LOOKUP = 200;
@@ -31,20 +31,21 @@ export function createCatalogue(
     return { ...(await readMarkets(page, lane)), cursor: page.cursor };
   }
 
+  async function findIn(list: Calls['markets'], keys: string[], ticket: Ticket) {
+    const call = (cursor: string | undefined) => list({ tickers: keys.join(), cursor });
+    const answer = await enquire(client, { keys, keyedBy: 'ticker', call }, ticket);
+    return { ...(await readMarkets(answer, ticket.lane)), leftOut: answer.leftOut };
+  }
+
   /** Settled markets move to the archive after a while, so a ticker is absent only if it is in neither place. */
   async function find(tickers: string[], ticket: Ticket): Promise<Findings> {
-    const { lane } = ticket;
-    const live = await client.get(calls.markets({ tickers: tickers.join() }), ticket);
-    const { listings, hidden } = await readMarkets(live, lane);
-    const notLive = absentFrom(live.markets, 'ticker', tickers);
-    if (notLive.length === 0) return { listings, absent: hidden };
-
+    const { listings, hidden, leftOut } = await findIn(calls.markets, tickers, ticket);
+    if (leftOut.length === 0) return { listings, absent: hidden };
     try {
-      const archive = await client.get(calls.archivedMarkets({ tickers: notLive.join() }), { lane });
-      const archived = await readMarkets(archive, lane);
+      const archive = await findIn(calls.archivedMarkets, leftOut, { lane: ticket.lane });
       return {
-        listings: [...listings, ...archived.listings],
-        absent: [...hidden, ...archived.hidden, ...absentFrom(archive.markets, 'ticker', notLive)],
+        listings: [...listings, ...archive.listings],
+        absent: [...hidden, ...archive.hidden, ...archive.leftOut],
       };
     } catch {
       // What was found stands, though the archive could not be asked about the rest.
@@ -62,7 +63,7 @@ export function createCatalogue(
     const archive = pagesOf((cursor) => client.get(calls.archivedMarkets({ event_ticker: ticker, cursor }), { lane }));
     for await (const page of archive) parts.push(await readMarkets(page, lane));
 
-    return wholeEvent(eventId, parts);
+    return readableListings(parts).find(({ id }) => id === eventId) ?? null;
   }
 
   async function settledEvents(seriesId: string): Promise<Listing[]> {
@@ -70,13 +71,12 @@ export function createCatalogue(
     const series_ticker = keyOf(seriesId);
     const query = { series_ticker, status: 'settled', with_nested_markets: true, limit: SETTLED_EVENTS_SHOWN };
     const page = await client.get(calls.events(query), { lane });
-    const { listings } = await readEvents(page, lane);
+    const parts = [await readEvents(page, lane)];
     // An event whose markets have been archived comes without them.
-    if (listings.length < page.events.length) {
-      const archive = await client.get(calls.archivedMarkets({ series_ticker }), { lane });
-      listings.push(...(await readMarkets(archive, lane)).listings);
+    if (parts.some(({ bare }) => bare)) {
+      parts.push(await readMarkets(await client.get(calls.archivedMarkets({ series_ticker }), { lane }), lane));
     }
-    return lastSettledFirst(mergeListings(listings)).slice(0, SETTLED_EVENTS_SHOWN);
+    return lastSettledFirst(readableListings(parts)).slice(0, SETTLED_EVENTS_SHOWN);
   }
 
   return {

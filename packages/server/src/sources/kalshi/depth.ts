@@ -37,7 +37,7 @@ export function createDepth({ calls, client, tally }: Context<Calls>): Source['d
 
   return async (question) => {
     const depth = await bookOf(keyOf(question.id));
-    if (!depth) throw new SourceUnavailable('The book was unreadable.', 60);
+    if (!depth) throw new SourceUnavailable('The book was unreadable.');
     return depth;
   };
 }

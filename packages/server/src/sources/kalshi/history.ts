@@ -3,12 +3,12 @@ import type { Quote } from '../normalise/priceLine';
 import type { ConfirmedQuestion, Source, Span } from '../source';
 import type { Calls } from './calls';
 
-import { minBy } from 'es-toolkit';
+import { isNotNil, minBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { DAY, HOUR, MINUTE } from '@foreword/domain/time';
 import { keyOf } from '../lookup';
-import { priceField, secondsField, toSeconds } from '../normalise/fields';
+import { priceField, secondsField, sizeField, toSeconds } from '../normalise/fields';
 import { toPriceLine } from '../normalise/priceLine';
 import { recordKind } from '../tally';
 import { tradedPoints } from './market';
@@ -20,13 +20,21 @@ const candleSchema = z
   .object({
     end_period_ts: secondsField,
     price: z.object({ close_dollars: price, previous_dollars: price, close: price, previous: price }),
+    volume_fp: sizeField.nullish(),
+    volume: sizeField.nullish(),
+  })
+  // Every price field is optional, so without this check a renamed one would parse as "no trades".
+  .refine(({ price, volume_fp, volume }) => !(volume_fp ?? volume) || isNotNil(price.close_dollars ?? price.close), {
+    path: ['price'],
   })
   .transform(({ end_period_ts, price }) => ({
     end: end_period_ts,
     close: tradedPoints(price.close_dollars ?? price.close),
     previous: tradedPoints(price.previous_dollars ?? price.previous),
   }));
-const CANDLE = recordKind('candle', candleSchema);
+const CANDLE = recordKind('candle', candleSchema, ({ close, previous }) =>
+  (close ?? previous) === null ? 'before the first trade' : undefined,
+);
 
 function toQuotes(candles: z.infer<typeof candleSchema>[], { from, to }: Span): Quote[] {
   // The period in which trading stopped ends after it did.

@@ -14,6 +14,7 @@ import { z } from 'zod';
 
 import { marketId } from '@foreword/domain/market';
 import { harvestEvents, mergeListings } from '../listings';
+import { keyOf } from '../lookup';
 import { keyField, optionalRowsField, textField } from '../normalise/fields';
 import { plainLine } from '../normalise/text';
 import { mapInSlices } from '../slices';
@@ -37,7 +38,7 @@ const eventSchema = z.object({
 const EVENT = recordKind('event', eventSchema);
 
 async function toListing(heading: Heading, markets: Market[], fetchedAt: Instant): Promise<Listing> {
-  const title = heading.title || plainLine(markets[0]?.title ?? '') || heading.seriesTitle;
+  const title = heading.title || plainLine(markets[0]?.title ?? '') || heading.seriesTitle || keyOf(heading.id);
   const outcomes = await mapInSlices(markets, (market) => toOutcome(market, title, fetchedAt));
   return { ...heading, title, seriesTitle: heading.seriesTitle || title, outcomes };
 }

@@ -40,7 +40,8 @@ export function createSeriesDirectory({ calls, client, clock, tally }: Context<C
   async function readChanges(lane: Lane): Promise<void> {
     const changedSince = readAt === undefined ? undefined : toSeconds(readAt - OVERLAP);
     const answer = await client.get(calls.series({ min_updated_ts: changedSince }), { lane });
-    await mapInSlices(await tally.readSome(SERIES, answer.series ?? []), (series) => known.set(series.id, series));
+    const { records } = await tally.read(SERIES, answer.series);
+    await mapInSlices(records, (series) => known.set(series.id, series));
     readAt = Date.parse(answer.fetchedAt);
   }
 

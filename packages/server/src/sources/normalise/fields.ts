@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { marketId, marketIdSchema } from '@foreword/domain/market';
 import { SECOND, toInstant } from '@foreword/domain/time';
+import { plainLine } from './text';
 
 const LAST_MOMENT = Date.UTC(9999, 11, 31);
 const TIMESTAMP = /^\d{4}-\d\d-\d\d(?:[T ]\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d(?::\d\d)?))?$/;
@@ -47,6 +48,8 @@ export const textField = z
   .string()
   .nullish()
   .transform((text) => text ?? '');
+
+export const titleField = z.string().transform(plainLine).pipe(z.string().min(1));
 
 export const cursorField = z
   .string()

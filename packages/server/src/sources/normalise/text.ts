@@ -14,10 +14,10 @@ const TIDYING: [pattern: RegExp, replacement: string][] = [
   [/\r\n?|<br ?\/?>|<\/(?:li|tr)>/gi, '\n'],
   [/<\/?(?:p|div|ul|ol|table|h[1-6]|blockquote)(?:\s[^<>]*)?>/gi, '\n\n'],
   [/<\/t[dh]>/gi, ' '],
-  [/<\/?(?:[abisu]|em|strong|span|sub|sup|code|font|li|t[rdh]|img|svg|iframe)(?:\s[^<>]*)?\/?>/gi, ''],
+  [/<\/?(?:[abisu]|em|strong|span|sub|sup|code|font|li|t[rdh]|img|svg|iframe)(?:\s[\w\s-]*=[^<>]*)? ?\/?>/gi, ''],
   [/<(https?:\/\/[^\s<>]+)>/g, '$1'],
   [/!?\[([^[\]\n]*)\]\((?:[a-z]+:|\/|www\.)(?:[^\s()]|\([^\s()]*\))*\)/gi, '$1'],
-  [/(?<![\w/])__(?=[^\s_])([^_\n]+)__(?![\w/])|\*{2,3}(?=[^\s*])([^*]+)\*{2,3}|`([^`\n]+)`/g, '$1$2$3'],
+  [/(?<![\w/])__(?=[^\s_])([^_\n]+)__(?![\w/])|(?<![\w*])\*{2,3}([^*]+)\*{2,3}|`([^`\n]+)`/g, '$1$2$3'],
   [/(?<=^|[\s(])([*_])(?=\p{L})([^*_\n]*[^\s*_])\1(?!\w)/gu, '$2'],
   [/^#{2,6} /gm, ''],
   [/[^\S\n\ufeff]+/g, ' '],
@@ -28,13 +28,13 @@ const TIDYING: [pattern: RegExp, replacement: string][] = [
 
 const VENUE_HOST = /(?:kalshi|polymarket)[\w-]{0,63}\.[a-z]/i;
 /** With or without a scheme, mail addresses too, and short of any punctuation that follows. */
-const ADDRESS = /(?:https?:\/\/|(?<![\w.@-]))([\w.@-]*\w)(?::\d+)?(?:[/?#](?:\S*[^\s.,;:!?'"”’)\]])?)?/gi;
+const ADDRESS = /(?:https?:\/\/|(?<![\w.@-]))[\w.@-]*\w(?::\d+)?(?:[/?#](?:\S*[^\s.,;:!?'"”’)\]])?)?/gi;
 /** "Kalshi.The" is two sentences run together. */
 const SENTENCE_BREAK = /^\w+\.[A-Z][a-z]*$/;
 
 const removeVenueLinks = (text: string) =>
-  text.replace(ADDRESS, (address, host: string) =>
-    VENUE_HOST.test(host) && !SENTENCE_BREAK.test(address) ? LINK_REMOVED : address,
+  text.replace(ADDRESS, (address) =>
+    VENUE_HOST.test(address) && !SENTENCE_BREAK.test(address) ? LINK_REMOVED : address,
   );
 
 const tidy = (text: string) =>

@@ -7,10 +7,9 @@ import type { PageReader } from './pageReader';
 
 import { partition } from 'es-toolkit';
 
-import { marketId } from '@foreword/domain/market';
 import { pagesOf } from '../http/pages';
-import { lastSettledFirst, settledSince, vouchFor, wholeEvent } from '../listings';
-import { absentFrom, createLookup, keyOf } from '../lookup';
+import { lastSettledFirst, readableListings, settledSince, vouchFor } from '../listings';
+import { createLookup, enquire, keyOf } from '../lookup';
 import { isGammaId, soleEventOf } from './ids';
 
 /** Half of what Gamma allows, since twenty busy events can weigh 4 MB. */
@@ -38,9 +37,10 @@ export function createCatalogue(
   }
 
   async function find(keys: string[], ticket: Ticket): Promise<Findings> {
-    const page = await client.get(calls.markets({ id: keys, closed: 'any' }), ticket);
-    const { listings, hidden } = await readMarkets(page, ticket.lane);
-    return { listings, absent: [...hidden, ...absentFrom(page.markets, 'id', keys)] };
+    const call = (after_cursor: string | undefined) => calls.markets({ id: keys, closed: 'any', after_cursor });
+    const answer = await enquire(client, { keys, keyedBy: 'id', call }, ticket);
+    const { listings, hidden } = await readMarkets(answer, ticket.lane);
+    return { listings, absent: [...hidden, ...answer.leftOut] };
   }
   const lookUp = createLookup(client, IDS_PER_LOOKUP, find);
 
@@ -48,7 +48,21 @@ export function createCatalogue(
     const lane = 'unconfirmed';
     if (!isGammaId(keyOf(eventId))) return null;
     const page = await client.get(calls.event(keyOf(eventId)), { lane });
-    return wholeEvent(eventId, [await readEvents(page, lane)]);
+    return readableListings([await readEvents(page, lane)]).find(({ id }) => id === eventId) ?? null;
+  }
+
+  async function settledEvents(seriesId: string): Promise<Listing[]> {
+    const lane = 'unconfirmed';
+    const key = keyOf(seriesId);
+    const soleEvent = soleEventOf(key);
+    if (!isGammaId(soleEvent ?? key)) return [];
+    const filter = soleEvent ? { id: soleEvent } : { series_id: key };
+    const page = await client.get(calls.events({ ...LAST_CLOSED_FIRST, ...filter, limit: SETTLED_EVENTS_SHOWN }), {
+      lane,
+    });
+    return lastSettledFirst(readableListings([await readEvents(page, lane)])).filter(
+      (event) => event.seriesId === seriesId,
+    );
   }
 
   return {
@@ -59,21 +73,7 @@ export function createCatalogue(
       for await (const listings of vouchFor(pages)) yield settledSince(listings, since);
     },
 
-    async settledEvents(seriesId) {
-      const lane = 'unconfirmed';
-      const key = keyOf(seriesId);
-      const soleEvent = soleEventOf(key);
-      if (soleEvent) {
-        const listing = await event(marketId('polymarket', soleEvent));
-        const over = listing?.seriesId === seriesId && listing.outcomes.every(({ status }) => status === 'settled');
-        return over ? [listing] : [];
-      }
-      if (!isGammaId(key)) return [];
-      const call = calls.events({ ...LAST_CLOSED_FIRST, series_id: key, limit: SETTLED_EVENTS_SHOWN });
-      const { listings } = await readEvents(await client.get(call, { lane }), lane);
-      return lastSettledFirst(listings);
-    },
-
+    settledEvents,
     event,
 
     async questions(ids, urgency) {

@@ -25,7 +25,7 @@ export function createDepth({ calls, client, clock, tally }: Context<Calls>, tok
     if (!answer) return { yes: [], no: [], fetchedAt: toInstant(clock.now()) };
 
     const [book] = await tally.readSome(BOOK, [answer.book]);
-    if (!book) throw new SourceUnavailable('The book was unreadable.', 60);
+    if (!book) throw new SourceUnavailable('The book was unreadable.');
     const noBids = book.asks.map(({ price, size }) => ({ price: otherSide(price), size }));
     return { yes: toLadder(book.bids), no: toLadder(noBids), fetchedAt: answer.fetchedAt };
   };

@@ -4,7 +4,7 @@ import type { Heading } from '../listings';
 import { z } from 'zod';
 
 import { marketId } from '@foreword/domain/market';
-import { optionalRowsField, sizeField, textField, timeField } from '../normalise/fields';
+import { optionalRowsField, sizeField, textField, timeField, titleField } from '../normalise/fields';
 import { recordKind } from '../tally';
 import { tagsField } from './categories';
 import { idField, seriesOfOne } from './ids';
@@ -13,7 +13,7 @@ import { headline } from './titles';
 export const eventSchema = z.object({
   id: idField,
   slug: textField,
-  title: z.string().regex(/\S/),
+  title: titleField,
   endDate: timeField,
   negRisk: z.boolean().nullish(),
   volume: sizeField.nullish(),

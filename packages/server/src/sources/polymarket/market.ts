@@ -7,13 +7,13 @@ import { z } from 'zod';
 
 import { marketId } from '@foreword/domain/market';
 import { toPoints, toWhole } from '../normalise/decimals';
-import { priceField, sizeField, textField, timeField } from '../normalise/fields';
-import { plainLine, plainText } from '../normalise/text';
+import { priceField, sizeField, textField, timeField, titleField } from '../normalise/fields';
+import { plainText } from '../normalise/text';
 import { recordKind } from '../tally';
 import { tagsField } from './categories';
 import { eventSchema, whyEventHidden } from './event';
 import { idField } from './ids';
-import { outcomeLabel, toSideNames } from './titles';
+import { nameOutcome } from './titles';
 
 /** Ten points, and a hair for spreads worked out in binary. */
 const WIDEST_PRICED_SPREAD = 0.100_001;
@@ -33,10 +33,10 @@ const marketSchema = z.object({
   id: idField,
   version: textField,
   conditionId: textField,
-  question: z.string().regex(/\S/),
+  question: titleField,
   description: textField,
   groupItemTitle: textField,
-  outcomes: listInString.pipe(pairOf(z.string().regex(/\S/))),
+  outcomes: listInString.pipe(pairOf(z.string())),
   outcomePrices: listInString.pipe(pairOf(priceField).optional()).nullish(),
   clobTokenIds: listInString.pipe(z.array(z.string()).optional()).nullish(),
   positionIds: z.array(z.string()).nullish(),
@@ -64,15 +64,20 @@ export function tokensOf(market: Market) {
 export const resolutionStatusOf = (market: Market): string =>
   market.version === 'v2' ? market.resolutionStatus : market.umaResolutionStatus;
 
+const isPlaceholder = (market: Market) => !market.closed && (market.active === false || market.archived);
+
 const isReady = (market: Market) => Boolean(market.outcomePrices && tokensOf(market));
 
 /** A new market has no prices or tokens yet. One that has traded without them is in a format that we don't know. */
-const readyIfTraded = z.refine<Market>((market) => isReady(market) || !Number(market.volume24hr), {
-  path: ['prices or tokens'],
-});
+const readyIfTraded = z.refine<Market>(
+  (market) => isReady(market) || isPlaceholder(market) || !Number(market.volumeNum),
+  {
+    path: ['prices or tokens'],
+  },
+);
 
 function whyHidden(market: Market): string | undefined {
-  if (!market.closed && (market.active === false || market.archived)) return 'placeholder';
+  if (isPlaceholder(market)) return 'placeholder';
   return isReady(market) ? undefined : 'no prices or tokens yet';
 }
 
@@ -99,13 +104,11 @@ export function toOutcome(market: Market, event: GammaEvent, settlement: Settlem
   const stopped = market.closed || market.acceptingOrders === false || resolutionStatusOf(market) === 'resolved';
   const status = result !== 'none' ? 'settled' : stopped ? 'closed' : 'open';
   const settledAt = status === 'settled' ? (market.closedTime ?? resolvedAt ?? fetchedAt) : null;
-  const sideNames = toSideNames(market.outcomes);
 
   return {
     id: marketId('polymarket', market.id),
-    title: plainLine(market.question),
-    outcomeLabel: outcomeLabel(plainLine(market.groupItemTitle), sideNames),
-    sideNames,
+    title: market.question,
+    ...nameOutcome(market),
     status,
     yesPrice: priceOf(market, { status, result }),
     priceChange24h: toPoints(market.oneDayPriceChange ?? 0),

@@ -11,18 +11,35 @@ export const headline = (title: string): string =>
     .replace(/_{2,}/g, '…')
     .replace(/^[a-z]+(?= |$)/, upperFirst);
 
-export function toSideNames([first, second]: [string, string]): SideNames | null {
-  const [yes, no] = [plainLine(first), plainLine(second)];
-  return /^yes$/i.test(yes) && /^no$/i.test(no) ? null : { yes, no };
+interface Wording {
+  question: string;
+  description: string;
+  groupItemTitle: string;
+  outcomes: [string, string];
+}
+
+function sideNamesOf({ question, description, outcomes }: Wording): SideNames | null {
+  const [yes, no] = [plainLine(outcomes[0]), plainLine(outcomes[1])];
+  if (yes && no && !/^yes$/i.test(yes)) return { yes, no };
+  // "Points O/U 23.5" can be answered Yes or No, and then only its rule says which is which.
+  const yesIsOver = question.includes('O/U') && /"Yes" if [^"\n]{1,80}(?<! not?) more than/.test(description);
+  return yesIsOver ? { yes: 'Over', no: 'Under' } : null;
+}
+
+/** "O/U 207.5" becomes "Over 207.5", and "Match Winner" gains its team. */
+function nameSide(item: string, { yes, no }: SideNames): string {
+  const choices = [`${yes}/${no}`, ...(yes === 'Over' || yes === 'Under' ? ['O/U'] : [])];
+  const choice = choices.find((words) => item.includes(words));
+  if (choice) return item.replace(choice, () => yes);
+  return item && item !== yes ? `${yes} · ${item}` : yes;
 }
 
 /** What Yes stands for, in words that tell this market from the others of its event. */
-export function outcomeLabel(itemTitle: string, sides: SideNames | null): string {
-  if (!sides) return itemTitle || 'Yes';
-
-  const bothSides = [`${sides.yes}/${sides.no}`, ...(/^(Over|Under)$/.test(sides.yes) ? ['O/U'] : [])];
-  const choice = bothSides.find((words) => itemTitle.includes(words));
-  const item = itemTitle.replace(/\?$/, '');
-  if (choice) return item.replace(choice, () => sides.yes);
-  return item && item !== sides.yes ? `${sides.yes} · ${item}` : sides.yes;
+export function nameOutcome(market: Wording): { outcomeLabel: string; sideNames: SideNames | null } {
+  const sideNames = sideNamesOf(market);
+  const itemTitle = plainLine(market.groupItemTitle).replace(/ ?\?$/, '');
+  // A match repeats its item titles for each game.
+  const game = /^(?:Game|Map|Set) \d+(?=:)/.exec(market.question)?.[0];
+  const item = itemTitle && game && !itemTitle.includes(game) ? `${game}: ${itemTitle}` : itemTitle;
+  return { outcomeLabel: sideNames ? nameSide(item, sideNames) : item || 'Yes', sideNames };
 }
