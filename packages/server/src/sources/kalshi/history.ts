@@ -24,9 +24,13 @@ const candleSchema = z
     volume: sizeField.nullish(),
   })
   // Every price field is optional, so without this check a renamed one would parse as "no trades".
-  .refine(({ price, volume_fp, volume }) => !(volume_fp ?? volume) || isNotNil(price.close_dollars ?? price.close), {
-    path: ['price'],
-  })
+  .refine(
+    ({ price, volume_fp, volume }) => {
+      const hasTrades = Number(volume_fp ?? volume) > 0;
+      return !hasTrades || isNotNil(price.close_dollars ?? price.close);
+    },
+    { path: ['price'] },
+  )
   .transform(({ end_period_ts, price }) => ({
     end: end_period_ts,
     close: tradedPoints(price.close_dollars ?? price.close),
