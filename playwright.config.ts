@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: 'test/browser',
   testMatch: '**/*.spec.ts',
   globalSetup: './test/browser/support/buildHost.ts',
+  snapshotPathTemplate: 'test/pictures/expected/{arg}{ext}',
   fullyParallel: true,
   workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
