@@ -26,6 +26,6 @@ export async function seedRows(page: Page, rows: Iterable<[string, string]>) {
 export async function seedDossiers(page: Page, { dossiers, tags = [] }: { dossiers: Dossier[]; tags?: Tag[] }) {
   const rows = new Map<string, string>();
   const store = createDossierStore({ storage: memoryStorage(rows), files: memoryFiles(), clock: Date });
-  await store.adopt({ dossiers, tags, photos: new Map() });
+  await store.importDossiers({ dossiers, tags, photos: new Map() });
   await seedRows(page, rows);
 }

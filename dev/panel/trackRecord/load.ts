@@ -26,6 +26,6 @@ export async function loadTrackRecord({ dossiers: store, marketServer, clock }: 
   // The reader may have begun one while the pictures were drawn.
   const dossiers = unwritten();
   const tags = record.tags.filter(({ id }) => dossiers.some(({ tagIds }) => tagIds.includes(id)));
-  await store.adopt({ dossiers, tags, photos });
+  await store.importDossiers({ dossiers, tags, photos });
   return dossiers.length;
 }

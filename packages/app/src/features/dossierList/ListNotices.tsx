@@ -12,6 +12,7 @@ import { useServices } from '../../services/context';
 import { strings } from '../../strings';
 import { TextButton } from '../../ui/Button';
 import { Banner } from '../../ui/Notice';
+import { BackupOffer } from '../record/BackupOffer';
 
 /** What needs the reader before the list does: unreadable records, new results and unsaved drafts. */
 export function ListNotices({ newCount, onSeeNew }: { newCount: number; onSeeNew: () => void }) {
@@ -38,6 +39,7 @@ export function ListNotices({ newCount, onSeeNew }: { newCount: number; onSeeNew
           />
         </Banner>
       ))}
+      <BackupOffer />
     </>
   );
 }
