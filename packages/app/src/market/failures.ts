@@ -1,38 +1,46 @@
-import type { QueryCache } from '@tanstack/react-query';
+import type { CallName } from '@foreword/domain/market';
+import type { Clock } from '@foreword/domain/time';
 
-import { onlineManager } from '@tanstack/react-query';
 import { atom } from 'nanostores';
 
-import { SECOND } from '@foreword/domain/time';
+import { MINUTE, SECOND } from '@foreword/domain/time';
 import { MarketError } from '../ports/market';
 
-const BACK_OFF = [5 * SECOND, 15 * SECOND, 60 * SECOND];
+const RETRY_DELAYS = [5 * SECOND, 15 * SECOND, 60 * SECOND];
+/** Longer than the last retry delay plus a request timeout, so it never elapses while a query is still retrying. */
+const OUTAGE_EXPIRY = 2 * MINUTE;
 
 export const isKind = (error: unknown, ...kinds: MarketError['kind'][]) =>
   error instanceof MarketError && kinds.includes(error.kind);
 
-export const backOff = {
-  retry: (failures: number, error: Error) => failures < BACK_OFF.length && isKind(error, 'unreachable', 'busy'),
-  retryDelay: (failures: number) => BACK_OFF[failures] ?? 0,
+export const retryOptions = {
+  retry: (failureCount: number, error: Error) =>
+    failureCount < RETRY_DELAYS.length && isKind(error, 'unreachable', 'busy'),
+  retryDelay: (failureCount: number) => RETRY_DELAYS[failureCount] ?? 0,
 };
 
 /**
- * An outage begins at the first failure, not after the last retry, and ends when something that failed succeeds.
- * Other calls succeeding prove nothing: the server answers lists from memory while a source is down.
+ * An outage starts at the first failure, not after the last retry, and ends when a call that failed succeeds.
+ * Any other call ends it only after OUTAGE_EXPIRY, because the server answers lists from memory while a source is down.
  */
-export function watchOutages(cache: QueryCache) {
+export function createOutageTracker(clock: Clock) {
   const $isOutage = atom(false);
-  const failing = new Set<unknown>();
+  const failedCalls = new Set<CallName>();
+  let lastFailureTime = 0;
 
-  cache.subscribe((event) => {
-    if (event.type === 'removed') failing.delete(event.query);
-    if (event.type === 'updated') {
-      const { action } = event;
-      const hasFailed = (action.type === 'failed' || action.type === 'error') && onlineManager.isOnline();
-      if (hasFailed && isKind(action.error, 'unreachable', 'busy', 'refused', 'unreadable')) failing.add(event.query);
-      if (action.type === 'success' && !action.manual && failing.has(event.query)) failing.clear();
-    }
-    $isOutage.set(failing.size > 0);
-  });
-  return $isOutage;
+  return {
+    $isOutage,
+
+    recordFailure(name: CallName) {
+      failedCalls.add(name);
+      lastFailureTime = clock.now();
+      $isOutage.set(true);
+    },
+
+    recordSuccess(name: CallName) {
+      if (!failedCalls.has(name) && clock.now() - lastFailureTime < OUTAGE_EXPIRY) return;
+      failedCalls.clear();
+      $isOutage.set(false);
+    },
+  };
 }

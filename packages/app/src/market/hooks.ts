@@ -8,21 +8,31 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { identity, pick, uniqBy } from 'es-toolkit';
 
+import { HOUR } from '@foreword/domain/time';
 import { useServices } from '../services/context';
 import { isKind } from './failures';
 
 export type Trouble = 'offline' | 'failed' | 'notFound';
+
+/** The server crawls its slowest source hourly, so an older answer means that it cannot reach the source. */
+const MAX_NORMAL_AGE = 2 * HOUR;
 
 /** Show `data` whenever there is some, whatever the trouble. With neither, it is still loading. */
 export interface MarketView<Data = unknown> {
   data: Data | undefined;
   fetchedAt: Instant | undefined;
   trouble: Trouble | undefined;
+  /** `data` belongs to the previous input; see `keepPrevious`. */
+  isPlaceholder?: boolean;
+  /** The request succeeded, but the server had only an old copy. */
+  isDelayed?: boolean;
 }
 
 export interface PagedView<Item> extends MarketView<Item[]> {
-  pageCount: number;
+  /** The item count of each loaded page. */
+  pageSizes: number[];
   hasMore: boolean;
+  isLoadingMore: boolean;
   /** Safe to call at any time, and as often as a list likes. */
   loadMore: () => void;
 }
@@ -34,37 +44,53 @@ interface MarketOptions {
   keepPrevious?: boolean;
 }
 
-/** A covered screen neither asks nor renders, and catches up when it is back in view. */
-function useWatching({ keepPrevious, ...options }: MarketOptions = {}) {
-  return { ...options, subscribed: useIsFocused(), placeholderData: keepPrevious ? keepPreviousData : undefined };
+/**
+ * An unfocused screen neither fetches nor renders, and catches up on focus. It stays subscribed: otherwise its query
+ * would be garbage-collected after five minutes and its list would lose the scroll position.
+ */
+function useObserverOptions({ keepPrevious, ...options }: MarketOptions = {}) {
+  const isFocused = useIsFocused();
+  return {
+    ...options,
+    enabled: isFocused,
+    notifyOnChangeProps: isFocused ? undefined : [],
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  };
 }
 
 interface QueryResult<Data> {
   data: Data | undefined;
+  dataUpdatedAt: number;
   isPlaceholderData: boolean;
   failureReason: Error | null;
   error: Error | null;
 }
 
-function useOutcome<Data>({ data, isPlaceholderData, failureReason, error }: QueryResult<Data>) {
+function useMarketView<Data>(result: QueryResult<Data>, getFetchedAt: (data: Data) => Instant | undefined) {
   const isOnline = useStore(useServices().market.$isOnline);
-  const failure = failureReason ?? error;
+  const failure = result.failureReason ?? result.error;
+  const data = result.isPlaceholderData && failure ? undefined : result.data;
+  const fetchedAt = data === undefined ? undefined : getFetchedAt(data);
+
   let trouble: Trouble | undefined;
   if (isKind(failure, 'notFound')) trouble = 'notFound';
   else if (failure) trouble = isOnline ? 'failed' : 'offline';
   // With no data and no failure yet, the disk is still being read.
   else if (!isOnline && data !== undefined) trouble = 'offline';
-  return { data: isPlaceholderData && failure ? undefined : data, trouble };
+
+  return {
+    data,
+    fetchedAt,
+    trouble,
+    isPlaceholder: result.isPlaceholderData && !failure,
+    isDelayed: fetchedAt !== undefined && result.dataUpdatedAt - Date.parse(fetchedAt) > MAX_NORMAL_AGE,
+  };
 }
 
-export function useMarket<Name extends WholeCall>(
-  name: Name,
-  input: CallInput<Name>,
-  options?: MarketOptions,
-): MarketView<CallAnswer<Name>> {
+export function useMarket<Name extends WholeCall>(name: Name, input: CallInput<Name>, options?: MarketOptions) {
   const { queries } = useServices().market;
-  const { data, trouble } = useOutcome(useQuery({ ...queries.whole<WholeCall>(name, input), ...useWatching(options) }));
-  return { data: data as CallAnswer<Name> | undefined, fetchedAt: data?.fetchedAt, trouble };
+  const result = useQuery({ ...queries.whole<WholeCall>(name, input), ...useObserverOptions(options) });
+  return useMarketView(result, ({ fetchedAt }) => fetchedAt) as MarketView<CallAnswer<Name>>;
 }
 
 /** The pages so far as one list. An item that has moved between two pages is given once. */
@@ -74,11 +100,12 @@ export function useMarketPages<Name extends PagedCall>(
   options?: MarketOptions,
 ): PagedView<ItemOf<Name>> {
   const { queries } = useServices().market;
-  const query = useInfiniteQuery({ ...queries.paged(name, input), ...useWatching(options) });
-  const { hasNextPage: hasMore, fetchNextPage } = query;
-  const { data, trouble } = useOutcome(query);
-  const pages = data?.pages;
-  const pageCount = pages?.length ?? 0;
+  const result = useInfiniteQuery({ ...queries.paged(name, input), ...useObserverOptions(options) });
+  const { hasNextPage: hasMore, isFetchingNextPage: isLoadingMore, fetchNextPage } = result;
+  const view = useMarketView(result, ({ pages }) => pages[0]?.fetchedAt);
+  const pages = view.data?.pages;
+  const pageSizes = useMemo(() => pages?.map((page) => page.items.length) ?? [], [pages]);
+  const pageCount = pageSizes.length;
 
   const items = useMemo(() => {
     const all = pages?.flatMap((page) => page.items);
@@ -87,25 +114,33 @@ export function useMarketPages<Name extends PagedCall>(
 
   const loadMore = useCallback(() => {
     if (!hasMore) return;
-    const next = () => fetchNextPage({ cancelRefetch: false });
+    const fetchPage = () => fetchNextPage({ cancelRefetch: false });
     // During a refresh the first call only waits for it.
-    void next().then((result) => (result.isSuccess && result.data.pages.length <= pageCount ? next() : result));
+    void fetchPage().then(({ isSuccess, data }) => {
+      if (isSuccess && data.pages.length === pageCount) void fetchPage();
+    });
   }, [hasMore, fetchNextPage, pageCount]);
 
-  return { data: items, fetchedAt: pages?.[0]?.fetchedAt, trouble, pageCount, hasMore, loadMore };
+  return { ...view, data: items, pageSizes, hasMore, isLoadingMore, loadMore };
 }
 
 /** Starts from whatever a list has already brought, and asks the server each time its screen comes into view. */
 export function useQuestion(id: string): MarketView<Question> {
   const { queries } = useServices().market;
-  const { data, trouble } = useOutcome(useQuery({ ...queries.question(id), ...useWatching() }));
-  return { data, fetchedAt: data?.fetchedAt, trouble };
+  const result = useQuery({ ...queries.question(id), ...useObserverOptions() });
+  const view = useMarketView(result, ({ fetchedAt }) => fetchedAt);
+  // The server rarely refetches a settled question, so its age is normal.
+  return { ...view, isDelayed: view.isDelayed && view.data?.status !== 'settled' };
 }
 
 function useEntry<Part>(id: string, select: (question: Question) => Part): Part | undefined {
   const { queries, questions } = useServices().market;
-  useEffect(() => void questions.restore(id), [questions, id]);
-  return useQuery({ ...queries.question(id), enabled: false, select }).data;
+  const { data } = useQuery({ ...queries.question(id), enabled: false, select });
+  const isInMemory = data !== undefined;
+  useEffect(() => {
+    if (!isInMemory) void questions.restore(id);
+  }, [questions, id, isInMemory]);
+  return data;
 }
 
 /** The newest record in memory or on the disk. Makes no request. */

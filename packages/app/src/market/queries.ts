@@ -9,7 +9,7 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { MINUTE } from '@foreword/domain/time';
 import { createPersister } from './cache/persister';
 import { questionKey } from './cache/questionEntries';
-import { isReadDeep } from './pages';
+import { exceedsPageLimit } from './pages';
 
 const WHOLE_CALLS = ['lobby', 'categories', 'outcomes', 'depth', 'history'] as const satisfies CallName[];
 const PAGED_CALLS = ['series', 'events', 'search', 'vault', 'trades'] as const satisfies CallName[];
@@ -20,7 +20,7 @@ export type PagedInput<Name extends PagedCall> = CallInput<Name> & { cursor?: ne
 export type ItemOf<Name extends PagedCall> = CallAnswer<Name>['items'][number];
 
 /** A ladder or a tape is asked for whenever it comes into view. The server renews the rest only once a minute. */
-const freshFor = (name: CallName) => (name === 'depth' || name === 'trades' ? 0 : MINUTE);
+const getStaleTime = (name: CallName) => (name === 'depth' || name === 'trades' ? 0 : MINUTE);
 
 /** A query runs once even when offline, which is how it reaches the disk. */
 const networkMode = 'offlineFirst';
@@ -31,7 +31,7 @@ export function createQueries(queryClient: QueryClient, ask: MarketClient, disk:
 
   return {
     whole: <Name extends WholeCall>(name: Name, input: CallInput<Name>) =>
-      queryOptions({ queryKey: [name, input], queryFn: () => ask(name, input), staleTime: freshFor(name) }),
+      queryOptions({ queryKey: [name, input], queryFn: () => ask(name, input), staleTime: getStaleTime(name) }),
 
     paged: <Name extends PagedCall>(name: Name, input: PagedInput<Name>) =>
       infiniteQueryOptions({
@@ -40,8 +40,10 @@ export function createQueries(queryClient: QueryClient, ask: MarketClient, disk:
         queryFn: ({ pageParam }): Promise<Page<ItemOf<Name>>> =>
           ask(name, { ...input, cursor: pageParam ?? undefined }),
         initialPageParam: null as string | null,
-        getNextPageParam: ({ nextCursor }) => nextCursor,
-        staleTime: (query) => (isReadDeep(query) ? Infinity : freshFor(name)),
+        // A repeated cursor would make the list load forever.
+        getNextPageParam: ({ nextCursor }, _pages, _cursor, usedCursors) =>
+          usedCursors.includes(nextCursor) ? null : nextCursor,
+        staleTime: (query) => (exceedsPageLimit(query) ? Infinity : getStaleTime(name)),
       }),
 
     question: (id: string) =>

@@ -1,34 +1,38 @@
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
-import { firstPages, isReadDeep } from './pages';
+import { exceedsPageLimit, takeFirstPages } from './pages';
 
-/** Resolves when every request has been answered or has failed once: its retries can take 80 seconds more. */
-const firstAttempts = (queryClient: QueryClient) =>
+/** Resolves when every request has succeeded or failed once: its retries can take 80 seconds more. */
+const waitForFirstAttempts = (queryClient: QueryClient) =>
   new Promise<void>((resolve) => {
     const cache = queryClient.getQueryCache();
-    const asked = cache.findAll({ fetchStatus: 'fetching' });
-    const stopWatching = cache.subscribe(check);
-    function check() {
-      if (asked.some(({ state }) => state.fetchStatus === 'fetching' && state.fetchFailureCount === 0)) return;
-      stopWatching();
+    const queries = cache.findAll({ fetchStatus: 'fetching' });
+    const unsubscribe = cache.subscribe(resolveIfDone);
+    function resolveIfDone() {
+      if (queries.some(({ state }) => state.fetchStatus === 'fetching' && state.fetchFailureCount === 0)) return;
+      unsubscribe();
       resolve();
     }
-    check();
+    resolveIfDone();
   });
 
 /**
- * What is in view is asked for now, cutting short any back-off, and the rest when it next comes into view.
- * A list that has been read deep is left as it is, so that the reader keeps their place.
+ * Refetches active queries now, cancelling any back-off, and the rest when they next become active.
+ * A list that exceeds the page limit is skipped, so that it keeps its scroll position.
  */
-export async function refreshInPlace(queryClient: QueryClient) {
-  const filters: QueryFilters = { predicate: (query) => !isReadDeep(query) };
+export async function refreshQueries(queryClient: QueryClient) {
+  const filters: QueryFilters = { predicate: (query) => !exceedsPageLimit(query) };
   await queryClient.cancelQueries(filters);
   void queryClient.invalidateQueries(filters);
-  await firstAttempts(queryClient);
+  await waitForFirstAttempts(queryClient);
 }
 
-/** The same, with the list in view first cut back to its top. */
-export function refreshFromTop(queryClient: QueryClient) {
-  queryClient.setQueriesData({ type: 'active', predicate: isReadDeep }, firstPages);
-  return refreshInPlace(queryClient);
+/** Truncates lists to the page limit, which makes them refresh again. */
+export function truncateLists(queryClient: QueryClient, type: 'active' | 'all') {
+  for (const query of queryClient.getQueryCache().findAll({ type, predicate: exceedsPageLimit })) {
+    // A next page still in flight would restore the dropped pages.
+    void query.cancel({ revert: true });
+    // Unlike `setQueryData`, this keeps `dataUpdatedAt`.
+    query.setState({ data: takeFirstPages(query.state.data) });
+  }
 }

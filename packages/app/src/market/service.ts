@@ -6,16 +6,15 @@ import type { PreferenceStore } from '../preferences/store';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { atom } from 'nanostores';
 
-import { API } from '@foreword/domain/market';
 import { MINUTE } from '@foreword/domain/time';
 import { MarketError } from '../ports/market';
 import { questionsIn } from './answers';
 import { createDisk } from './cache/disk';
 import { createQuestionEntries, questionIdOf } from './cache/questionEntries';
-import { backOff, watchOutages } from './failures';
-import { isReadDeep } from './pages';
+import { createOutageTracker, isKind, retryOptions } from './failures';
+import { exceedsPageLimit } from './pages';
 import { createQueries } from './queries';
-import { refreshFromTop, refreshInPlace } from './refresh';
+import { refreshQueries, truncateLists } from './refresh';
 
 /** The one way that market data enters the app. `hasDossier` gives undefined until the dossiers have loaded. */
 export function createMarketService(
@@ -27,8 +26,9 @@ export function createMarketService(
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
-        ...backOff,
-        refetchInterval: (query) => (isReadDeep(query) ? false : preferences.$values.get().refreshMinutes * MINUTE),
+        ...retryOptions,
+        refetchInterval: (query) =>
+          exceedsPageLimit(query) ? false : preferences.$values.get().refreshMinutes * MINUTE,
         // `start` does this itself, since React Query would sit out a back-off first.
         refetchOnReconnect: false,
       },
@@ -44,11 +44,18 @@ export function createMarketService(
 
   const $isOnline = atom(true);
   const $arrivals = atom<Question[]>([]);
+  const outages = createOutageTracker(clock);
 
   const ask: MarketClient = async (name, input) => {
     if (!$isOnline.get()) throw new MarketError('unreachable');
     const address = preferences.$values.get().serverAddress ?? marketServer.defaultAddress;
-    const answer = await marketServer.connect(address)(name, input);
+    const client = marketServer.connect(address);
+    const answer = await client(name, input).catch((error: unknown) => {
+      if ($isOnline.get() && !isKind(error, 'notFound')) outages.recordFailure(name);
+      throw error;
+    });
+    outages.recordSuccess(name);
+
     const arrivals = questionsIn(name, answer);
     questions.keep(arrivals);
     if (arrivals.length > 0) $arrivals.set(arrivals);
@@ -64,30 +71,37 @@ export function createMarketService(
     /** The questions in the latest answer from the server, whichever call brought them. */
     $arrivals,
     $isOnline,
-    $isOutage: watchOutages(queryClient.getQueryCache()),
+    $isOutage: outages.$isOutage,
 
     start() {
-      preferences.$values.listen((now, before) => {
-        const hasChanged = now.serverAddress !== before?.serverAddress || now.refreshMinutes !== before.refreshMinutes;
-        if (hasChanged) void refreshInPlace(queryClient);
+      preferences.$values.listen((current, previous) => {
+        const hasServerChanged = current.serverAddress !== previous?.serverAddress;
+        // One server's cursors mean nothing to another.
+        if (hasServerChanged) truncateLists(queryClient, 'all');
+        // React Query reads `refetchInterval` again only when a query updates.
+        if (hasServerChanged || current.refreshMinutes !== previous.refreshMinutes) void refreshQueries(queryClient);
       });
       onlineManager.setEventListener((setOnline) =>
         connectivity.watch((isOnline) => {
           const hasReconnected = isOnline && !$isOnline.get();
           $isOnline.set(isOnline);
-          if (hasReconnected) void refreshInPlace(queryClient);
+          if (hasReconnected) void refreshQueries(queryClient);
           setOnline(isOnline);
         }),
       );
     },
 
     /** Asks again for everything that is being watched. Resolves after the first attempt, however that ends. */
-    refresh: () => refreshFromTop(queryClient),
+    refresh: () => {
+      truncateLists(queryClient, 'active');
+      return refreshQueries(queryClient);
+    },
 
     cacheSize: () => disk.size(),
     async clearCache() {
       await disk.clear();
-      void queryClient.resetQueries({ predicate: ({ queryKey }) => String(queryKey[0]) in API });
+      // This also reruns the settlement check, which brings back the prices beside open dossiers.
+      void queryClient.resetQueries();
     },
   };
 }

@@ -7,7 +7,7 @@ export const market = {
   cannotRefresh: 'You are offline. Foreword will refresh when you reconnect.',
 
   lastUpdated: (why: string, when: string) => `${why} · Last updated ${when}`,
-  stale: { offline: 'Offline', failed: 'Could not refresh', notFound: 'No longer listed' },
+  stale: { offline: 'Offline', failed: 'Could not refresh', notFound: 'No longer listed', delayed: 'Source delayed' },
 
   offline: { title: 'No market data yet, connect to load.', body: 'Your dossiers work without a connection.' },
   failed: {
@@ -19,6 +19,8 @@ export const market = {
   restUnloaded: 'There is more, which will load once the server is in reach.',
 
   category: 'Category',
+  /** A bare 0 beside a price reads as part of it. */
+  noChange: '±0',
   closes: (...days: string[]) => `Closes ${days.join(' to ')}`,
   tradedToday: (volume: number) => `${formatCompact(volume)} traded today`,
   spoken: {

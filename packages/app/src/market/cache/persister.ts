@@ -6,7 +6,7 @@ import { experimental_createQueryPersister } from '@tanstack/query-persist-clien
 import { noop } from 'es-toolkit';
 
 import { API } from '@foreword/domain/market';
-import { firstPages, isPaged } from '../pages';
+import { isPaged, takeFirstPages } from '../pages';
 
 /** Throws on an answer that is damaged, or was stored by a release that shaped it differently. */
 function deserialize(text: string): PersistedQuery {
@@ -24,6 +24,7 @@ export const createPersister = (disk: Disk) =>
     storage: { getItem: disk.read, setItem: (key, text) => disk.write(key, text), removeItem: noop },
     prefix: 'answer',
     maxAge: Infinity,
-    serialize: (query) => JSON.stringify({ ...query, state: { ...query.state, data: firstPages(query.state.data) } }),
+    serialize: (query) =>
+      JSON.stringify({ ...query, state: { ...query.state, data: takeFirstPages(query.state.data) } }),
     deserialize,
   }).persisterFn;

@@ -16,21 +16,28 @@ export const questionIdOf = (diskKey: string) =>
   diskKey.startsWith(PREFIX) ? diskKey.slice(PREFIX.length) : undefined;
 
 /** A list can be a minute behind a question's own answer, and a stored list days behind. */
-function newerOf(held: unknown, offered: unknown) {
-  const isOlder = held !== undefined && (offered as Question).fetchedAt < (held as Question).fetchedAt;
-  return isOlder ? held : replaceEqualDeep(held, offered);
+function selectNewer(current: unknown, incoming: unknown) {
+  const isOlder = current !== undefined && (incoming as Question).fetchedAt < (current as Question).fetchedAt;
+  return isOlder ? current : replaceEqualDeep(current, incoming);
 }
 
 /** Each question's own entry, in memory and on the disk. Whichever list brings it, the newest record stands. */
 export function createQuestionEntries(queryClient: QueryClient, disk: Disk) {
-  queryClient.setQueryDefaults(['question'], { structuralSharing: newerOf });
-  const hold = (question: Question) => queryClient.setQueryData(questionKey(question.id), question);
+  queryClient.setQueryDefaults(['question'], { structuralSharing: selectNewer });
+
+  function setEntry(question: Question) {
+    const key = questionKey(question.id);
+    const current = queryClient.getQueryData(key);
+    // Even with equal data, `setQueryData` would clear the query's error and notify its observers.
+    if (selectNewer(current, question) === current) return;
+    queryClient.setQueryData(key, question, { updatedAt: Date.parse(question.fetchedAt) });
+  }
 
   return {
     keep: (questions: Question[]) =>
       notifyManager.batch(() => {
         for (const question of questions) {
-          hold(question);
+          setEntry(question);
           disk.write(PREFIX + question.id, JSON.stringify(question), question.fetchedAt);
         }
       }),
@@ -38,7 +45,7 @@ export function createQuestionEntries(queryClient: QueryClient, disk: Disk) {
     async restore(id: string) {
       const text = await disk.read(PREFIX + id);
       const stored = text && attempt(() => questionSchema.parse(JSON.parse(text)))[1];
-      if (stored) hold(stored);
+      if (stored) setEntry(stored);
     },
   };
 }

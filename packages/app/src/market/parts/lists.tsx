@@ -1,11 +1,14 @@
-import type { FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { PagedView } from '../hooks';
 
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 
+import { useServices } from '../../services/context';
 import { strings } from '../../strings';
 import { space } from '../../theme';
 import { Overline } from '../../ui/headings';
@@ -15,10 +18,11 @@ import { EndOfPage } from '../../ui/Screen';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { truncateLists } from '../refresh';
 import { PullToRefresh } from './refreshing';
 
 /** Otherwise the list would follow a row that a refresh has ranked elsewhere, and hide new rows above its top. */
-const STAY_PUT = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface MarketListProps<Item> extends FlashListProps<Item> {
   /** Where the list is a page at a time, its source. */
@@ -27,25 +31,49 @@ interface MarketListProps<Item> extends FlashListProps<Item> {
 
 /** A list of market data that can be pulled to refresh, and loads its next page before the reader gets there. */
 export function MarketList<Item>({ pages, ...props }: MarketListProps<Item>) {
+  const { queryClient } = useServices().market;
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   return (
     <FlashList
+      ref={listRef}
       refreshControl={<PullToRefresh />}
-      maintainVisibleContentPosition={STAY_PUT}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onEndReached={pages?.loadMore}
+      onStartReached={pages && (() => truncateLists(queryClient, 'active'))}
+      onEndReached={useNextPageRequest(pages)}
       onEndReachedThreshold={1}
-      ListFooterComponent={pages?.hasMore ? <NextPage isStuck={pages.trouble !== undefined} /> : EndOfPage}
+      ListFooterComponent={pages?.hasMore ? <NextPage hasFailed={pages.trouble !== undefined} /> : EndOfPage}
       {...props}
     />
   );
 }
 
-function NextPage({ isStuck }: { isStuck: boolean }) {
+/** FlashList reports its end only once, so a page requested while offline or failing is loaded on recovery. */
+function useNextPageRequest(pages: PagedView<unknown> | undefined) {
+  const isRequested = useRef(false);
+  const pageCount = pages?.pageSizes.length;
+  const loadMore = pages?.trouble ? undefined : pages?.loadMore;
+
+  useEffect(() => {
+    isRequested.current = false;
+  }, [pageCount]);
+  useEffect(() => {
+    if (isRequested.current) loadMore?.();
+  }, [loadMore]);
+
+  return () => {
+    isRequested.current = true;
+    loadMore?.();
+  };
+}
+
+function NextPage({ hasFailed }: { hasFailed: boolean }) {
   return (
     <>
-      {isStuck ? (
-        <Text variant="detail" tone="muted" align="center" style={styles.stuck}>
+      {hasFailed ? (
+        <Text variant="detail" tone="muted" align="center" style={styles.failure}>
           {strings.market.restUnloaded}
         </Text>
       ) : (
@@ -80,5 +108,5 @@ export function FoldRow({ label, isOpen, onPress }: { label: string; isOpen: boo
 
 const styles = StyleSheet.create({
   heading: { paddingTop: space.lg },
-  stuck: { padding: space.lg },
+  failure: { padding: space.lg },
 });

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { formatChange, formatPrice } from '../../format/numbers';
+import { strings } from '../../strings';
 import { duration, radius, space, themedStyles } from '../../theme';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -49,7 +50,7 @@ export function PriceChange({ change }: { change: number }) {
   const direction = change > 0 ? 'yes' : 'no';
   return (
     <Text variant="caption" tone={change === 0 ? 'muted' : direction}>
-      {formatChange(change)}
+      {change === 0 ? strings.market.noChange : formatChange(change)}
     </Text>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import type { MarketView, Trouble } from '../hooks';
 
+import { ScrollView, StyleSheet } from 'react-native';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -10,8 +12,9 @@ import { strings } from '../../strings';
 import { TextButton } from '../../ui/Button';
 import { Banner, Notice } from '../../ui/Notice';
 import { SkeletonRows } from '../../ui/Skeleton';
+import { PullToRefresh } from './refreshing';
 
-const ICONS = { offline: WifiOff, failed: CloudAlert, notFound: SearchX };
+const ICONS = { offline: WifiOff, failed: CloudAlert, notFound: SearchX, delayed: ClockAlert };
 
 function useRetry(trouble: Trouble | undefined) {
   const { market } = useServices();
@@ -19,13 +22,14 @@ function useRetry(trouble: Trouble | undefined) {
 }
 
 /** "Offline · Last updated 09:41" above data that could not be refreshed. Otherwise nothing. */
-export function FreshnessBanner({ of: { fetchedAt, trouble } }: { of: MarketView }) {
+export function FreshnessBanner({ of: { fetchedAt, trouble, isDelayed } }: { of: MarketView }) {
   const { dates } = useServices();
   const retry = useRetry(trouble);
-  if (!trouble || !fetchedAt) return null;
+  const reason = trouble ?? (isDelayed ? 'delayed' : undefined);
+  if (!reason || !fetchedAt) return null;
   const when = dates.daysAhead(fetchedAt) === 0 ? dates.time(fetchedAt) : dates.dayAndTime(fetchedAt);
   return (
-    <Banner icon={ICONS[trouble]} message={strings.market.lastUpdated(strings.market.stale[trouble], when)}>
+    <Banner icon={ICONS[reason]} message={strings.market.lastUpdated(strings.market.stale[reason], when)}>
       {retry && <TextButton tone="text" {...retry} />}
     </Banner>
   );
@@ -37,14 +41,45 @@ interface MarketStateProps<Data> {
   skeleton?: ReactNode;
   /** Stands in for a list with nothing in it. */
   empty?: ReactNode;
+  /** Replaces the usual notice when offline with nothing cached. */
+  offline?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
+const isEmptyList = (data: unknown) => Array.isArray(data) && data.length === 0;
+
 /** The data if there is any; otherwise that it is loading, or why there is none. */
-export function MarketState<Data>({ of: { data, trouble }, skeleton, empty, children }: MarketStateProps<Data>) {
+export function MarketState<Data>({
+  of: { data, trouble },
+  skeleton,
+  empty,
+  offline,
+  children,
+}: MarketStateProps<Data>) {
   const retry = useRetry(trouble);
-  if (empty && Array.isArray(data) && data.length === 0) return empty;
+  if (empty && isEmptyList(data)) return empty;
   if (data !== undefined) return children(data);
   if (!trouble) return skeleton ?? <SkeletonRows />;
+  if (trouble === 'offline' && offline) return offline;
   return <Notice icon={ICONS[trouble]} {...strings.market[trouble]} action={retry} />;
 }
+
+/** `MarketState` around a `MarketList`: the other states get a scroll view of their own, with pull to refresh. */
+export function MarketListState<Data>(props: MarketStateProps<Data>) {
+  const { data } = props.of;
+  if (data !== undefined && !isEmptyList(data)) return props.children(data);
+  return (
+    <ScrollView
+      refreshControl={<PullToRefresh />}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}
+    >
+      <MarketState {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1 },
+});
