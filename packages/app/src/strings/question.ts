@@ -1,9 +1,11 @@
-const ORDINAL_ENDINGS = ['th', 'st', 'nd', 'rd'];
+import { formatCompact } from '../format/numbers';
+
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 /** Hermes has no Intl.PluralRules. */
-function ordinal(place: number) {
-  const isTeen = Math.floor(place / 10) % 10 === 1;
-  return `${place}${(!isTeen && ORDINAL_ENDINGS[place % 10]) || 'th'}`;
+function formatOrdinal(rank: number) {
+  const isTeen = Math.floor(rank / 10) % 10 === 1;
+  return `${rank}${(!isTeen && ORDINAL_SUFFIXES[rank % 10]) || 'th'}`;
 }
 
 export const question = {
@@ -14,14 +16,15 @@ export const question = {
   settled: (when: string) => `Settled ${when}`,
 
   event: 'Its event',
-  place: (place: number, count: number) =>
-    count === 1 ? 'The only outcome' : `${ordinal(place)} of ${count} outcomes`,
+  onlyOutcome: 'The only outcome',
+  allOutcomes: (count: number) => (count === 2 ? 'Both outcomes' : `All ${count} outcomes`),
+  rank: (rank: number, count: number) => `${formatOrdinal(rank)} of ${count} outcomes`,
 
   day: '24h',
   result: 'Result',
   lastPrice: 'Last price',
   yourReading: 'Your reading',
-  traded: (count: string) => `${count} traded in 24h`,
+  traded: (volume: number) => `${volume === 0 ? 'Nothing' : formatCompact(volume)} traded in 24h`,
 
   depth: { label: 'Depth', detail: 'Standing interest' },
   tape: { label: 'Tape', detail: 'Crossed today' },

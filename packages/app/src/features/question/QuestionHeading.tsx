@@ -18,7 +18,7 @@ import { Touchable } from '../../ui/Touchable';
 
 const words = strings.question;
 
-function timing({ status, closeTime, settledAt }: Question, dates: DateFormats) {
+function describeTiming({ status, closeTime, settledAt }: Question, dates: DateFormats) {
   if (status === 'settled') return settledAt && words.settled(dates.dayAndTime(settledAt));
   if (status === 'closed') return words.awaitingResult;
   return closeTime ? words.closes(dates.dayAndTime(closeTime)) : words.noCloseTime;
@@ -31,7 +31,7 @@ export function QuestionHeading({ question }: { question: Question }) {
       <Row wrap>
         <StatusBadge question={question} />
         <Text variant="caption" tone="muted" style={styles.shrinking}>
-          {dotted(question.category, timing(question, dates))}
+          {dotted(question.category, describeTiming(question, dates))}
         </Text>
       </Row>
       <Text role="heading" variant="title" selectable>
@@ -42,12 +42,19 @@ export function QuestionHeading({ question }: { question: Question }) {
   );
 }
 
-/** The outcome and its place among its siblings, leading to them all. */
+/** Only an open, priced outcome has a rank. The server lists those first, highest price first. */
+function describeRank({ id, status, yesPrice }: Question, outcomes: Question[]): string {
+  if (outcomes.length === 0) return words.event;
+  if (outcomes.length === 1) return words.onlyOutcome;
+  const rank = outcomes.findIndex((outcome) => outcome.id === id) + 1;
+  const isRanked = rank > 0 && status === 'open' && yesPrice !== null;
+  return isRanked ? words.rank(rank, outcomes.length) : words.allOutcomes(outcomes.length);
+}
+
 function EventLink({ question }: { question: Question }) {
-  const { id, eventId } = question;
+  const { eventId } = question;
   const navigation = useNavigation();
   const outcomes = useMarket('outcomes', { eventId }, { refetchInterval: false }).data?.items ?? [];
-  const place = outcomes.findIndex((outcome) => outcome.id === id) + 1;
   const name = outcomeName(question);
 
   return (
@@ -60,7 +67,7 @@ function EventLink({ question }: { question: Question }) {
         ) : null}
         <Row gap="xxs">
           <Text variant="detail" tone="muted">
-            {place > 0 ? words.place(place, outcomes.length) : words.event}
+            {describeRank(question, outcomes)}
           </Text>
           <Icon glyph={ChevronRight} size="sm" tone="muted" />
         </Row>

@@ -17,6 +17,8 @@ import { Column } from '../../ui/layout';
 import { EndOfPage, Footer, Screen } from '../../ui/Screen';
 import { Bone, Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
+import { PRICE_CHART_HEIGHT } from '../priceHistory/PriceChart';
+import { PriceHistory } from '../priceHistory/PriceHistory';
 import { Figures } from './Figures';
 import { MarketLinks } from './MarketLinks';
 import { QuestionHeading } from './QuestionHeading';
@@ -29,8 +31,8 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>) {
   const navigation = useNavigation();
   const view = useQuestion(questionId);
   const hasDossier = useDossier(questionId) !== undefined;
-  const takesDossier = view.data !== undefined && view.data.status !== 'settled' && view.trouble !== 'notFound';
-  const leadsToDossier = hasDossier || takesDossier;
+  const isActive = view.data !== undefined && view.data.status !== 'settled' && view.trouble !== 'notFound';
+  const hasDossierButton = hasDossier || isActive;
 
   return (
     <Screen>
@@ -40,16 +42,16 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>) {
       <FreshnessBanner of={view} />
       <ScrollView refreshControl={<PullToRefresh />} contentContainerStyle={styles.page}>
         <MarketState of={view} skeleton={<QuestionSkeleton />}>
-          {(question) => <QuestionDetails question={question} />}
+          {(question) => <QuestionDetails question={question} isActive={isActive} />}
         </MarketState>
-        {!leadsToDossier && <EndOfPage />}
+        {!hasDossierButton && <EndOfPage />}
       </ScrollView>
-      {leadsToDossier && (
+      {hasDossierButton && (
         <Footer>
           <Button
             icon={FolderPen}
             label={hasDossier ? words.editDossier : words.openDossier}
-            // Where the dossier led here, this returns to it rather than opening it twice.
+            // `pop` returns to this dossier if it is already in the stack, instead of pushing a second editor.
             onPress={() => navigation.navigate('Dossier', { questionId }, { pop: true })}
           />
         </Footer>
@@ -58,12 +60,14 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>) {
   );
 }
 
-function QuestionDetails({ question }: { question: Question }) {
+/** `isActive` is false once the question has settled or its source has removed it. */
+function QuestionDetails({ question, isActive }: { question: Question; isActive: boolean }) {
   return (
     <Column inset gap="md">
       <QuestionHeading question={question} />
       <Figures question={question} />
-      {question.status !== 'settled' && <MarketLinks questionId={question.id} />}
+      <PriceHistory questionId={question.id} caption={isActive ? words.traded(question.volume24h) : undefined} />
+      {isActive && <MarketLinks questionId={question.id} />}
       <ResolutionRule text={question.rulesText} />
       <Text variant="caption" tone="muted">
         {words.credit(strings.common.source[question.source])}
@@ -80,6 +84,7 @@ function QuestionSkeleton() {
         <Bone width="84%" height={typeScale.title.fontSize} />
         <Bone width="40%" />
         <Bone width="48%" height={typeScale.figureHuge.lineHeight} />
+        <Bone width="100%" height={PRICE_CHART_HEIGHT} />
       </Column>
     </Skeleton>
   );

@@ -8,25 +8,27 @@ import { Text } from '../../ui/Text';
 
 const words = strings.question;
 
-const FOLDED_LINES = 3;
-/** Folding a shorter rule would save less room than the button takes. */
-const LONGEST_UNFOLDED = 240;
+const COLLAPSED_LINE_COUNT = 3;
+/** Collapsing a shorter rule would save less space than the button takes. */
+const MIN_COLLAPSIBLE_LENGTH = 240;
 
 export function ResolutionRule({ text, title = words.rule }: { text: string; title?: string }) {
   const [isExpanded, setExpanded] = useState(false);
-  const canFold = text.length > LONGEST_UNFOLDED;
+  const isCollapsible = text.length > MIN_COLLAPSIBLE_LENGTH;
+  const isCollapsed = isCollapsible && !isExpanded;
   return (
     <Column gap="xs">
       <Overline title={title} />
       <Text
         variant="prose"
         tone="secondary"
-        selectable
-        numberOfLines={canFold && !isExpanded ? FOLDED_LINES : undefined}
+        // Android does not ellipsise selectable text.
+        selectable={!isCollapsed}
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
       >
         {text || words.noRule}
       </Text>
-      {canFold && (
+      {isCollapsible && (
         <TextButton
           tone="text"
           label={isExpanded ? words.collapseRule : words.expandRule}
