@@ -2,9 +2,16 @@ import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { buildLadder, findChangedLevels, findLevelAtOrBetter, listLevels } from './ladder';
-import { findLevelAtReading, getNearTotal, getSpread } from './measures';
-import { getScaleMax } from './scale';
+import {
+  buildLadder,
+  findAdjacentLevel,
+  findChangedLevels,
+  findLevelAtOrBetter,
+  listLevels,
+  resolveLevel,
+} from './ladder';
+import { getNearTotal, getSpread, getTotalToReading } from './measures';
+import { getFullScaleMax, getScaleMax } from './scale';
 
 const toBids = (sizeByPrice) => Object.entries(sizeByPrice).map(([price, size]) => ({ price: Number(price), size }));
 const createLadder = (yes, no = {}) => buildLadder({ yes: toBids(yes), no: toBids(no) });
@@ -58,26 +65,56 @@ test('listLevels orders both sides by Yes price', () => {
 });
 
 test.each([
-  ['the level at the price', 60, 'yes:60'],
-  ['the next better level for a price with none', 59, 'yes:60'],
+  ['the level at the price', 60, 60],
+  ['the next better level for a price with none', 59, 60],
   ['nothing for a price above the best bid', 62, undefined],
-])('findLevelAtOrBetter returns %s', (_title, price, expectedKey) => {
-  expect(findLevelAtOrBetter(ladder.yes, price)?.key).toBe(expectedKey);
+])('findLevelAtOrBetter returns %s', (_title, price, expectedPrice) => {
+  expect(findLevelAtOrBetter(ladder.yes, price)?.price).toBe(expectedPrice);
+});
+
+test.each([
+  ['the same price on another row', { 38: 1, 37: 1, 30: 1 }, 30],
+  ['the next better level once the price has gone', { 37: 1, 33: 1, 29: 1 }, 33],
+  ['the best level once the market has moved past the price', { 25: 1, 24: 1 }, 25],
+  ['nothing once the side is empty', {}, undefined],
+])('resolveLevel maps the key of No 30 to %s', (_title, no, expectedPrice) => {
+  expect(resolveLevel(createLadder({ 30: 1 }, no), ladder.no[1].key)?.price).toBe(expectedPrice);
+});
+
+describe('findAdjacentLevel', () => {
+  test('starts at the best bid in the given direction', () => {
+    expect(findAdjacentLevel(ladder, undefined, -1)).toBe(ladder.yes[0]);
+    expect(findAdjacentLevel(ladder, undefined, 1)).toBe(ladder.no[0]);
+  });
+
+  test('starts at the only best bid of a one-sided book', () => {
+    expect(findAdjacentLevel(createLadder({ 61: 1, 60: 1 }), undefined, 1).price).toBe(61);
+  });
+
+  test('crosses the spread', () => {
+    expect(findAdjacentLevel(ladder, ladder.yes[0], 1)).toBe(ladder.no[0]);
+  });
+
+  test('returns nothing past the deepest level', () => {
+    expect(findAdjacentLevel(ladder, ladder.yes[2], -1)).toBeUndefined();
+  });
 });
 
 describe('findChangedLevels', () => {
-  const getChangedKeys = (previous, next) => findChangedLevels(previous, next).map(({ key }) => key);
-
   test('reports a resized level, but not the deeper levels whose totals moved with it', () => {
-    expect(getChangedKeys(createLadder({ 61: 5, 60: 7 }), createLadder({ 61: 6, 60: 7 }))).toEqual(['yes:61']);
+    expect(findChangedLevels(createLadder({ 61: 5, 60: 7 }), createLadder({ 61: 6, 60: 7 }))).toMatchObject([
+      { price: 61 },
+    ]);
   });
 
   test('reports a new level, but not the levels that it pushed down a row', () => {
-    expect(getChangedKeys(createLadder({ 60: 7 }), createLadder({ 61: 7, 60: 7 }))).toEqual(['yes:61']);
+    expect(findChangedLevels(createLadder({ 60: 7 }), createLadder({ 61: 7, 60: 7 }))).toMatchObject([{ price: 61 }]);
   });
 
   test('distinguishes the two sides at one price', () => {
-    expect(getChangedKeys(createLadder({ 40: 7 }), createLadder({ 40: 7 }, { 40: 7 }))).toEqual(['no:40']);
+    expect(findChangedLevels(createLadder({ 40: 7 }), createLadder({ 40: 7 }, { 40: 7 }))).toMatchObject([
+      { side: 'no' },
+    ]);
   });
 });
 
@@ -100,27 +137,23 @@ describe('getNearTotal', () => {
   });
 });
 
-describe('findLevelAtReading', () => {
+describe('getTotalToReading', () => {
   test.each([
-    [70, 'no', 200],
-    [69, 'no', 50],
-    [100, 'no', 1000],
-    [60, 'yes', 400],
-    [0, 'yes', 1000],
-  ])('a reading of %i is beyond %s bids totalling %i', (reading, side, total) => {
-    expect(findLevelAtReading(ladder, reading)).toMatchObject({ side, total });
+    ['the No bids up to and including a higher reading', 70, 200],
+    ['the No bids below a higher reading that has no level', 69, 50],
+    ['every No bid for a reading of 100', 100, 1000],
+    ['the Yes bids down to and including a lower reading', 60, 400],
+    ['nothing for a reading inside the spread', 62, 0],
+  ])('counts %s', (_title, reading, expected) => {
+    expect(getTotalToReading(ladder, reading)).toBe(expected);
   });
 
-  test('finds nothing for a reading inside the spread', () => {
-    expect(findLevelAtReading(ladder, 62)).toBeUndefined();
+  test('counts nothing for a reading where the best bids meet', () => {
+    expect(getTotalToReading(createLadder({ 62: 5 }, { 38: 5 }), 62)).toBe(0);
   });
 
-  test('finds nothing for a reading where the best bids meet', () => {
-    expect(findLevelAtReading(createLadder({ 62: 5 }, { 38: 5 }), 62)).toBeUndefined();
-  });
-
-  test('finds nothing for a reading on the empty side of a one-sided book', () => {
-    expect(findLevelAtReading(createLadder({ 61: 5 }), 90)).toBeUndefined();
+  test('counts nothing for a reading on the empty side of a one-sided book', () => {
+    expect(getTotalToReading(createLadder({ 61: 5 }), 90)).toBe(0);
   });
 });
 
@@ -147,4 +180,8 @@ describe('getScaleMax', () => {
       expect(fraction).toBeLessThanOrEqual(1);
     });
   });
+});
+
+test('getFullScaleMax includes every level above price 1', () => {
+  expect(getFullScaleMax(createLadder({ 61: 100, 3: 5000, 1: 3e7 }))).toBe(5100);
 });

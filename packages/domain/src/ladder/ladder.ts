@@ -2,8 +2,8 @@ import type { DepthLevel, Side } from '../market';
 
 import { groupBy, sum } from 'es-toolkit';
 
-/** Identifies a level across refreshes. */
-export type LevelKey = `${Side}:${number}`;
+/** Identifies a level across refreshes: its price, negated on the No side. */
+export type LevelKey = number;
 
 export interface LadderLevel extends DepthLevel {
   key: LevelKey;
@@ -39,7 +39,7 @@ function accumulateLevels(side: Side, bids: DepthLevel[]): LadderLevel[] {
     total += size;
     weightedPriceSum += price * size;
     return {
-      key: `${side}:${price}`,
+      key: side === 'yes' ? price : -price,
       side,
       rowIndex,
       price,
@@ -62,6 +62,25 @@ export const listLevels = ({ yes, no }: Ladder): LadderLevel[] => [...yes].rever
 /** Returns the deepest of one side's `levels` at `price` or better, whose `total` therefore covers them all. */
 export const findLevelAtOrBetter = (levels: LadderLevel[], price: number): LadderLevel | undefined =>
   levels.filter((level) => level.price >= price).at(-1);
+
+/** Returns the level with `key`. If it has gone: the next better level, else the side's best, else undefined. */
+export function resolveLevel({ yes, no }: Ladder, key: LevelKey): LadderLevel | undefined {
+  const levels = key > 0 ? yes : no;
+  return findLevelAtOrBetter(levels, Math.abs(key)) ?? levels[0];
+}
+
+/** Returns the next level along the Yes-price axis, if any. Without a `level`, starts from the spread. */
+export function findAdjacentLevel(
+  ladder: Ladder,
+  level: LadderLevel | undefined,
+  direction: 1 | -1,
+): LadderLevel | undefined {
+  const [bestYes] = ladder.yes;
+  const [bestNo] = ladder.no;
+  if (!level) return direction === 1 ? (bestNo ?? bestYes) : (bestYes ?? bestNo);
+  const levels = listLevels(ladder);
+  return levels[levels.indexOf(level) + direction];
+}
 
 /** Returns the levels of `next` that are new or whose own size differs from `previous`. */
 export function findChangedLevels(previous: Ladder, next: Ladder): LadderLevel[] {

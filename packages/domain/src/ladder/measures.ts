@@ -10,19 +10,16 @@ export function getSpread({ yes: [bestYes], no: [bestNo] }: Ladder): number | nu
   return bestYes && bestNo ? Math.max(0, bestNo.yesPrice - bestYes.yesPrice) : null;
 }
 
-/** Returns the size of one side's `levels` within `NEAR_POINTS` of the first. */
-export function getNearTotal(levels: LadderLevel[]): number {
-  const bestPrice = levels[0]?.price ?? 0;
-  return findLevelAtOrBetter(levels, bestPrice - NEAR_POINTS)?.total ?? 0;
-}
+const getTotalAtOrBetter = (levels: LadderLevel[], price: number) => findLevelAtOrBetter(levels, price)?.total ?? 0;
 
-/**
- * Returns the level whose `total` is the size between the market and `reading`, a level at `reading` included.
- * Undefined when there is none, as for a reading inside the spread.
- */
-export function findLevelAtReading({ yes, no }: Ladder, reading: number): LadderLevel | undefined {
-  const yesLevel = findLevelAtOrBetter(yes, reading);
-  const noLevel = findLevelAtOrBetter(no, 100 - reading);
+/** Returns the size of one side's `levels` within `NEAR_POINTS` of the first. */
+export const getNearTotal = (levels: LadderLevel[]): number =>
+  levels[0] ? getTotalAtOrBetter(levels, levels[0].price - NEAR_POINTS) : 0;
+
+/** Returns the size between the market and `reading`, including a level at `reading`. 0 inside the spread. */
+export function getTotalToReading({ yes, no }: Ladder, reading: number): number {
+  const yesTotal = getTotalAtOrBetter(yes, reading);
+  const noTotal = getTotalAtOrBetter(no, 100 - reading);
   // Both sides reach the reading only where their best bids meet, and there the reading equals the market.
-  return yesLevel && noLevel ? undefined : (yesLevel ?? noLevel);
+  return yesTotal > 0 && noTotal > 0 ? 0 : yesTotal + noTotal;
 }
