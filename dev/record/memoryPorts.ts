@@ -39,7 +39,7 @@ export function memoryFiles(disk = new Map<string, Buffer>()): Files {
           .filter(([path]) => path.startsWith(`${folder}/`))
           .map(([path, bytes]) => ({ name: path.slice(folder.length + 1), size: bytes.length })),
       ),
-    readText: (file) => later(() => read(file).toString()),
+    readText: (file) => later(() => new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(read(file))),
     appendText: (file, text) =>
       later(
         () => void disk.set(pathOf(file), Buffer.concat([disk.get(pathOf(file)) ?? Buffer.of(), Buffer.from(text)])),

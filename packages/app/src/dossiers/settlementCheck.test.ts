@@ -22,7 +22,7 @@ async function openApp(questionIds) {
   const client = vi.fn(connectOverHttp(standIn.serverUrl));
   const [files, clock] = [memoryFiles(), Date];
   const dossiers = createDossierStore({ storage: memoryStorage(), files, clock });
-  await dossiers.adopt({
+  await dossiers.importDossiers({
     dossiers: questionIds.map((id) => aDossier({ question: { id }, at: 0 })),
     tags: [],
     photos: new Map(),

@@ -164,6 +164,19 @@ describe('tags', () => {
     await store.removeTags([transport.id]);
     expect(tagNames(store, ferry)).toEqual(['Islands']);
   });
+
+  it.each([
+    ['renamed', (store, id) => store.renameTag(id, 'Boats'), ['Boats', 'Ports']],
+    ['removed', (store, id) => store.removeTags([id]), ['Ports']],
+  ])('are %s in drafts too', async (_description, changeTag, expectedNames) => {
+    const phone = aPhone();
+    const store = await phone.launch();
+    await store.save(ferry, anEntry({ tags: ['Ferries'] }), ferry);
+    await store.saveDraft(bridge, anEntry({ tags: ['FERRIES', 'Ports'] }));
+
+    await changeTag(store, store.$tags.get()[0].id);
+    expect((await phone.launch()).getDraft(bridge.id).entry.tags).toEqual(expectedNames);
+  });
 });
 
 describe('a record that cannot be read', () => {

@@ -82,7 +82,6 @@ export function createDossierStore({ storage, files, clock }: { storage: KeyValu
     renameTag: inTurn(changes.renameTag),
     removeTags: inTurn(changes.removeTags),
     importDossiers: inTurn(importDossiers),
-    adopt: inTurn(importDossiers),
   };
 }
 

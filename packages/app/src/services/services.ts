@@ -4,6 +4,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 
 import { startDossiers } from '../dossiers/start';
+import { clearScratch } from '../dossiers/storage/scratch';
 import { createDossierStore } from '../dossiers/store';
 import { createDateFormats } from '../format/dates';
 import { createMarketService } from '../market/service';
@@ -18,10 +19,6 @@ export function createServices(ports: Ports) {
   const market = createMarketService(ports, preferences, (questionId) =>
     dossiers.$status.get() === 'ready' ? dossiers.get(questionId) !== undefined : undefined,
   );
-
-  async function emptyScratch() {
-    for (const { name } of await files.list('scratch')) await files.remove({ folder: 'scratch', name });
-  }
 
   return {
     ...ports,
@@ -40,7 +37,7 @@ export function createServices(ports: Ports) {
     /** What can wait until it is on the screen. */
     startAfterFirstPaint: () => {
       startDossiers(dossiers, market);
-      emptyScratch().catch(noop);
+      clearScratch(files).catch(noop);
     },
   };
 }

@@ -164,8 +164,10 @@ function decodeDossier(exported: ExportedDossier): Dossier {
 /** Validates and decodes one element of an export's `dossiers`. */
 export const dossierDecoder = exportedDossierSchema.transform((exported, context) => {
   const dossier = decodeDossier(exported);
-  if (stateOf(dossier) !== exported.state) {
-    context.addIssue({ code: 'custom', path: ['state'], message: 'state disagrees with result and its timestamps.' });
+  if (exported.result && !dossier.settlement) {
+    context.addIssue({ code: 'custom', path: ['result'], message: 'Requires scoredAt, settledAt and tradingEndedAt.' });
+  } else if (stateOf(dossier) !== exported.state) {
+    context.addIssue({ code: 'custom', path: ['state'], message: 'Disagrees with result and voidedByReader.' });
   }
   return dossier;
 });

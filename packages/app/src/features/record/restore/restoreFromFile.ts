@@ -21,7 +21,7 @@ export interface RestorePreview extends RestorePlan {
 }
 
 /** Resolves with the question ids of the conflicts where the file's dossier wins, or undefined to cancel. */
-type ReviewPreview = (preview: RestorePreview) => Promise<ReadonlySet<string> | undefined>;
+export type ReviewPreview = (preview: RestorePreview) => Promise<ReadonlySet<string> | undefined>;
 
 export interface RestoreSummary {
   addedCount: number;
