@@ -4,6 +4,7 @@ import type { Decimal } from './decimals';
 import Big from 'big.js';
 import { clamp } from 'es-toolkit';
 
+import { mergeLevels } from '@foreword/domain/ladder';
 import { toCount, toPoints } from './decimals';
 
 export interface Bid {
@@ -13,13 +14,8 @@ export interface Bid {
 
 /** One side's bids in whole points, best first. Sizes are summed before they are rounded, so none is lost. */
 export function toLadder(bids: Bid[]): DepthLevel[] {
-  const sizes = new Map<number, Big>();
-  for (const bid of bids) {
-    const price = clamp(toPoints(bid.price), 1, 99);
-    sizes.set(price, Big(bid.size).plus(sizes.get(price) ?? 0));
-  }
-  return [...sizes]
-    .filter(([, size]) => size.gt(0))
-    .map(([price, size]) => ({ price, size: toCount(size) }))
-    .sort((a, b) => b.price - a.price);
+  const wholePointBids = bids
+    .map(({ price, size }) => ({ price: clamp(toPoints(price), 1, 99), size: Big(size) }))
+    .filter(({ size }) => size.gt(0));
+  return mergeLevels(wholePointBids, (sizes) => toCount(sizes.reduce((total, size) => total.plus(size))));
 }
