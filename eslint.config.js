@@ -6,6 +6,9 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
+import { hermesRules } from './dev/lint/hermes.js';
+import { safeWorklets } from './dev/lint/safeWorklets.js';
+
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const DEVICE_LIBRARIES = [
@@ -18,6 +21,7 @@ const DEVICE_LIBRARIES = [
   'react-native-image-crop-picker',
   'react-native-image-picker',
   'react-native-keyboard-controller',
+  'react-native-localize',
   'react-native-nitro-*',
   'react-native-share',
   'react-native-vision-camera',
@@ -97,10 +101,17 @@ export default defineConfig(
     },
   },
   {
+    name: 'shared code runs on Hermes',
+    files: ['packages/{app,domain}/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { foreword: { rules: { 'safe-worklets': safeWorklets } } },
+    rules: { ...hermesRules, 'foreword/safe-worklets': 'error' },
+  },
+  {
     name: 'tests and configuration need no annotations',
     files: [...TESTS, '**/*.{js,mjs,cjs}'],
     extends: [tseslint.configs.disableTypeChecked],
     languageOptions: { globals: globals.node },
   },
-  { files: ['packages/app/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['packages/app/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );
