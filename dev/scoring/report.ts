@@ -16,8 +16,9 @@ const reportBin = ({ from, to, scores, yes, point }: CalibrationBin) => ({
   wilsonHigh: point?.high ?? null,
 });
 
-function reportMarket({ scores, briers: { reader, market }, closer, lead }: AgainstMarket) {
-  if (reader === null || market === null) return null;
+function reportMarket({ scores, briers, closer, lead }: AgainstMarket) {
+  if (!briers) return null;
+  const { reader, market } = briers;
   return {
     scored: scores.length,
     readerBrier: reader,

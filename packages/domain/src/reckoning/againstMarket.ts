@@ -2,16 +2,17 @@ import type { Evidence } from './evidence';
 import type { Score } from './scores';
 
 import { weighEvidence } from './evidence';
-import { ratio, WORST_BRIER } from './figures';
+import { WORST_BRIER } from './figures';
 
 export type PricedScore = Score & { marketError: number };
 
 export const isPriced = (score: Score): score is PricedScore => score.marketError !== null;
 
 /** Weighted Brier scores on the same dossiers, with the same weights. */
-export type Briers = Record<'reader' | 'market' | 'always50', number | null>;
+export type Briers = Record<'reader' | 'market' | 'always50', number>;
 
-export function briersOf(scores: PricedScore[]): Briers {
+export function computeBriers(scores: PricedScore[]): Briers | null {
+  if (scores.length === 0) return null;
   let [weights, reader, market] = [0, 0, 0];
   for (const { weight, error, marketError } of scores) {
     weights += weight;
@@ -19,14 +20,15 @@ export function briersOf(scores: PricedScore[]): Briers {
     market += weight * marketError * marketError;
   }
   const worst = WORST_BRIER * weights;
-  return { reader: ratio(reader, worst), market: ratio(market, worst), always50: ratio(50 * 50 * weights, worst) };
+  return { reader: reader / worst, market: market / worst, always50: (50 * 50) / WORST_BRIER };
 }
 
 export interface AgainstMarket {
   scores: PricedScore[];
   /** Scored, but with no fresh price to compare. */
   unpriced: Score[];
-  briers: Briers;
+  /** Null when `scores` is empty. */
+  briers: Briers | null;
   closer: Record<'reader' | 'market' | 'level', PricedScore[]>;
   /** On the market's squared error minus the reader's, in squared points: `above` is a lead for the reader. */
   lead: Evidence;
@@ -47,5 +49,5 @@ export function compareWithMarket(all: Score[]): AgainstMarket {
     if (score.error === score.marketError) closer.level.push(score);
     else (score.error < score.marketError ? closer.reader : closer.market).push(score);
   }
-  return { scores, unpriced, briers: briersOf(scores), closer, lead: weighEvidence(scores, leadOf) };
+  return { scores, unpriced, briers: computeBriers(scores), closer, lead: weighEvidence(scores, leadOf) };
 }

@@ -9,7 +9,7 @@ import { calibrate, confidenceOf, SCORES_FOR_TEN_BINS } from './calibration';
 import { figuresOf } from './figures';
 import { figuresByMonth } from './months';
 import { scoreAll } from './scores';
-import { secondThoughtsOf } from './secondThoughts';
+import { compareSecondThoughts } from './secondThoughts';
 import { bestCallsOf, worstMissesOf } from './standouts';
 
 function figuresByConviction(scores: Score[]) {
@@ -27,7 +27,7 @@ export function reckon(dossiers: Dossier[], scope: Scope = {}) {
     againstMarket: compareWithMarket(scores),
     calibration: calibrate(scores, scores.length < SCORES_FOR_TEN_BINS ? 5 : 10),
     confidence: confidenceOf(scores),
-    secondThoughts: secondThoughtsOf(changed),
+    secondThoughts: compareSecondThoughts(changed),
     bestCalls: bestCallsOf(scores),
     worstMisses: worstMissesOf(scores),
     leftOut,

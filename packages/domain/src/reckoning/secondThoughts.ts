@@ -1,7 +1,7 @@
 import type { Briers, PricedScore } from './againstMarket';
 import type { Readings, Score } from './scores';
 
-import { briersOf, isPriced } from './againstMarket';
+import { computeBriers, isPriced } from './againstMarket';
 
 /**
  * What changing a reading gained. Anyone does better nearer the close, so the market's gain between the same two
@@ -11,7 +11,8 @@ export interface SecondThoughts extends Record<Readings, Briers> {
   scores: Score[];
 }
 
-export function secondThoughtsOf(changed: Record<Readings, Score>[]): SecondThoughts {
+/** Null when no changed reading has a price at both moments. */
+export function compareSecondThoughts(changed: Record<Readings, Score>[]): SecondThoughts | null {
   const firsts: PricedScore[] = [];
   const finals: PricedScore[] = [];
   for (const { first, final } of changed) {
@@ -19,5 +20,6 @@ export function secondThoughtsOf(changed: Record<Readings, Score>[]): SecondThou
     firsts.push(first);
     finals.push({ ...final, weight: first.weight });
   }
-  return { scores: finals, first: briersOf(firsts), final: briersOf(finals) };
+  const [first, final] = [computeBriers(firsts), computeBriers(finals)];
+  return first && final ? { scores: finals, first, final } : null;
 }
