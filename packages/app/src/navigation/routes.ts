@@ -1,3 +1,4 @@
+import type { Readings } from '@foreword/domain/reckoning';
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 
 type OfQuestion = { questionId: string };
@@ -24,8 +25,8 @@ export type RootRoutes = CatalogueRoutes & {
   Depth: OfQuestion;
   Tape: OfQuestion;
   Dossier: OfQuestion;
-  /** The dossiers behind a figure. */
-  DossierSelection: { title: string; explanation: string; questionIds: string[] };
+  /** The dossiers behind a figure. `readings` selects the reading that a scored dossier's row shows. */
+  DossierSelection: { title: string; explanation: string; questionIds: string[]; readings?: Readings };
   Settings: undefined;
   Tags: undefined;
   Licences: undefined;

@@ -1,5 +1,5 @@
-import type { Dossier } from '@foreword/domain/dossier';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { DossierSummaryProps } from './DossierSummary';
 
 import { memo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ import { DossierSummary } from './DossierSummary';
 const ACTIONS = [{ name: 'delete', label: strings.dossiers.delete }];
 
 /** Opens on a tap. Deletes by a swipe, a long press or a screen reader's action, always after asking. */
-export const DossierRow = memo(function DossierRow({ dossier, isNew }: { dossier: Dossier; isNew: boolean }) {
+export const DossierRow = memo(function DossierRow({ dossier, isNew, readings }: DossierSummaryProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const deleteDossier = useDeleteDossier();
@@ -74,7 +74,7 @@ export const DossierRow = memo(function DossierRow({ dossier, isNew }: { dossier
           onAccessibilityAction={remove}
           style={styles.summary}
         >
-          <DossierSummary dossier={dossier} isNew={isNew} />
+          <DossierSummary dossier={dossier} isNew={isNew} readings={readings} />
         </Touchable>
         {canMarkVoid(dossier) && <MarkVoidButton questionId={dossier.question.id} />}
       </View>

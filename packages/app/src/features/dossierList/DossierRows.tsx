@@ -1,4 +1,5 @@
 import type { Dossier } from '@foreword/domain/dossier';
+import type { Readings } from '@foreword/domain/reckoning';
 import type { FlashListProps } from '@shopify/flash-list';
 
 import { FlashList } from '@shopify/flash-list';
@@ -13,14 +14,17 @@ interface DossierRowsProps extends Pick<
   dossiers: Dossier[];
   /** Questions whose result the reader had not seen before this visit. */
   newIds?: ReadonlySet<string>;
+  readings?: Readings;
 }
 
-export function DossierRows({ dossiers, newIds, ...parts }: DossierRowsProps) {
+export function DossierRows({ dossiers, newIds, readings = 'final', ...parts }: DossierRowsProps) {
   return (
     <FlashList
       data={dossiers}
       keyExtractor={({ question }) => question.id}
-      renderItem={({ item }) => <DossierRow dossier={item} isNew={newIds?.has(item.question.id) ?? false} />}
+      renderItem={({ item }) => (
+        <DossierRow dossier={item} isNew={newIds?.has(item.question.id) ?? false} readings={readings} />
+      )}
       // Otherwise a search that brings back earlier rows would leave them hidden above the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -13,7 +13,7 @@ import { DossierRows } from './DossierRows';
 
 /** The dossiers behind a figure, in the order that they were given. */
 export function DossierSelectionScreen({ route }: ScreenProps<'DossierSelection'>) {
-  const { title, explanation, questionIds } = route.params;
+  const { title, explanation, questionIds, readings } = route.params;
   const all = useAllDossiers();
   const dossiers = useMemo(() => {
     const byQuestion = new Map(all.map((dossier) => [dossier.question.id, dossier]));
@@ -25,6 +25,7 @@ export function DossierSelectionScreen({ route }: ScreenProps<'DossierSelection'
       <PageHeader title={title} />
       <DossierRows
         dossiers={dossiers}
+        readings={readings}
         ListHeaderComponent={
           <Column inset gap="lg">
             <Text tone="secondary">{explanation}</Text>

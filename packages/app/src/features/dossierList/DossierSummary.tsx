@@ -1,4 +1,5 @@
 import type { Dossier } from '@foreword/domain/dossier';
+import type { Readings } from '@foreword/domain/reckoning';
 
 import { useStore } from '@nanostores/react';
 
@@ -19,12 +20,20 @@ import { Text } from '../../ui/Text';
 
 const TAGS_SHOWN = 3;
 
+export interface DossierSummaryProps {
+  dossier: Dossier;
+  isNew: boolean;
+  /** Which reading to show if the dossier is scored. */
+  readings: Readings;
+}
+
 /** What a row says of its dossier. Open, it stands against today's price; settled, against the price it was read at. */
-export function DossierSummary({ dossier, isNew }: { dossier: Dossier; isNew: boolean }) {
+export function DossierSummary({ dossier, isNew, readings }: DossierSummaryProps) {
   const styles = useStyles();
   const { clock } = useServices();
   const { question, clippings } = dossier;
-  const revision = standingRevision(dossier);
+  const showsFirstReading = readings === 'first' && verdictOf(dossier).kind === 'scored';
+  const revision = showsFirstReading ? dossier.revisions[0] : standingRevision(dossier);
   const latestPrice = useQuote(question.id)?.yesPrice ?? null;
   const market = dossier.settlement ? comparablePrice(revision) : latestPrice;
 
@@ -66,7 +75,7 @@ export function DossierSummary({ dossier, isNew }: { dossier: Dossier; isNew: bo
         <Row wrap style={styles.standing}>
           {isNew && <Badge tone="you" label={strings.dossiers.unseen} />}
           <FlagBadges flags={flagsOf(dossier, latestPrice, toCalendarDate(clock.now()))} />
-          <Standing dossier={dossier} />
+          <Standing dossier={dossier} reading={revision.reading} />
         </Row>
       </Row>
     </Column>
@@ -86,7 +95,7 @@ function TagBadges({ dossier }: { dossier: Dossier }) {
 }
 
 /** The horizon while the dossier is open; afterwards, its result and score. */
-function Standing({ dossier }: { dossier: Dossier }) {
+function Standing({ dossier, reading }: { dossier: Dossier; reading: number }) {
   const { dates } = useServices();
   const verdict = verdictOf(dossier);
   const result = dossier.settlement?.result ?? 'void';
@@ -96,7 +105,7 @@ function Standing({ dossier }: { dossier: Dossier }) {
       case 'open':
         return dates.nearDay(dossier.horizon) ?? dates.day(dossier.horizon);
       case 'scored':
-        return strings.dossiers.error(formatScore(errorPoints(verdict.revision.reading, verdict.result) / 100));
+        return strings.dossiers.error(formatScore(errorPoints(reading, verdict.result) / 100));
       case 'afterClose':
         return strings.dossiers.afterClose;
       case 'void':
