@@ -16,7 +16,8 @@ export async function serveBuiltHost(outDir: string, standIn: { serverUrl: strin
     ...browserHostConfig(standIn),
     logLevel: 'silent',
     build: { outDir },
-    preview: { port: 0 },
+    // Without this header the preview server gzips the whole bundle again for every page load.
+    preview: { port: 0, headers: { 'Content-Encoding': 'identity' } },
   });
   return { url: server.resolvedUrls!.local[0]!, close: () => server.close() };
 }

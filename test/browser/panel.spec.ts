@@ -11,7 +11,7 @@ test('settling from the panel locks and scores a dossier saved before a reload',
   await tap(page, FED);
 
   await pressInPanel(page, 'Settle Yes', 'Settled Yes.');
-  await tap(page, /^(Edit|Review) dossier$/);
+  await tap(page, 'Edit dossier');
 
   await expect(page.getByText('0.30').filter({ visible: true }).first()).toBeVisible();
   await expect(field(page, 'Counterpoint')).toBeHidden();
