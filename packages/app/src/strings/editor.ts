@@ -42,10 +42,12 @@ export const editor = {
     restored: (when: string) => `Unsaved draft from ${when}`,
     keep: 'Keep as a draft',
     kept: 'Draft kept. It is waiting in Dossiers.',
-    drop: 'Discard',
-    discard: 'Discard draft',
-    discardTitle: 'Discard this draft?',
-    discardBody: 'Everything that you have not saved will be deleted, photos included.',
+    discard: 'Discard',
+    confirmDiscard: {
+      title: 'Discard this draft?',
+      body: 'Everything that you have not saved will be deleted, photos included.',
+      action: 'Discard draft',
+    },
   },
   leaving: {
     title: 'Discard your changes?',
@@ -59,10 +61,11 @@ export const editor = {
     field: 'Reading',
     lower: 'Lower the reading',
     raise: 'Raise the reading',
-    lowEnd: (side: string) => `0 · ${side}`,
+    lowEnd: '0 · No',
     middle: '50 · no call',
-    highEnd: (side: string) => `${side} · 100`,
-    spoken: (reading: number, side: string | undefined) => `${reading}, ${side ? `calls ${side}` : 'no call'}`,
+    highEnd: 'Yes · 100',
+    accessibilityValue: (reading: number, side: string | undefined) =>
+      `${reading}, ${side ? `calls ${side}` : 'no call'}`,
     youCall: 'You call ',
     noCall: 'You make no call',
     againstMarket(gap: number | null) {
@@ -71,16 +74,18 @@ export const editor = {
     },
     stakes: (ifYes: string, ifNo: string) =>
       ifYes === ifNo ? `Error ${ifYes} either way.` : `Error ${ifYes} if it resolves Yes, ${ifNo} if No.`,
+    changeSinceSave: (change: number, savedReading: number) =>
+      `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} from your saved reading of ${savedReading}.`,
   },
   market: {
     now: 'Market now',
     lastSeen: 'Last price',
     atSave: 'Market at save',
     nowPrice: (price: number) => `now ${price}`,
-    atLastSave: (price: number) => `${price} at last save`,
-    noPrice: 'no price',
+    wasPrice: (price: number) => `was ${price}`,
     age: (span: string) => `${span} old`,
-    staleNow: 'This price is over an hour old, so a reading saved now is not compared with it.',
+    staleNow: (age: string) => `This price is ${age}, so a reading saved now is not compared with it.`,
+    noneNow: 'There is no price, so a reading saved now is not compared with the market.',
     staleThen: (age: string) => `The price was ${age} at the time, so this reading is not compared with it.`,
     noneThen: 'There was no price at the time, so this reading is not compared with the market.',
   },
@@ -125,7 +130,7 @@ export const editor = {
     loading: 'Loading the page',
     failed: 'This page would not open',
     failedBody: 'Check the address and your connection.',
-    insecureBody: 'Its address starts with http, which is not secure. Edit the citation to try https.',
+    insecureBody: 'Foreword opens only secure (https) pages, and this site may not offer one.',
   },
   tags: {
     title: 'Tags',
@@ -151,6 +156,12 @@ export const editor = {
     marketThen: 'Market then',
     yourError: 'Your error',
     marketError: 'Market error',
+    /** `lead` is the market's error minus the reader's, in points. */
+    againstMarket(lead: number) {
+      if (lead === 0) return 'You were level with the market.';
+      const gap = plural(Math.abs(lead), 'point');
+      return lead > 0 ? `You were ${gap} closer than the market.` : `The market was ${gap} closer.`;
+    },
   },
   revisions: {
     title: 'Readings',
@@ -169,12 +180,16 @@ export const editor = {
 
   unscored: {
     void: 'The question ended without a Yes or a No, so it is left out of your Reckoning.',
-    afterClose: (when: string) => `Trading ended on ${when}, and every reading here was saved after the close.`,
+    afterClose: (when: string) => `The question closed on ${when}, before your first reading was saved.`,
   },
   news: {
     closed: {
-      title: 'Trading has closed',
-      body: 'A forecast saved now is kept and marked “after the close”. It is not scored unless trading reopens.',
+      title: 'This question has closed',
+      body: 'A forecast saved now is kept and marked “after the close”. It is not scored unless the question reopens.',
+    },
+    draftOnly: {
+      title: 'Settled before you saved',
+      body: 'A settled question takes no new dossier. Everything you wrote stays here as a draft until you discard it.',
     },
     voided: {
       title: 'You marked this void',
@@ -193,8 +208,6 @@ export const editor = {
     body: 'These changes came too late for the forecast. Saving adds them to the end of your thesis as a note.',
     leaveOut: { title: 'Leave these changes out?', body: 'They will not be kept anywhere.', action: 'Leave them out' },
     noteHeading: 'Not saved before the question settled:',
-    noDossierBody:
-      'A settled question takes no new dossier. Everything you wrote stays here as a draft until you discard it.',
-    nothingWritten: { title: 'This question has settled', body: 'A settled question takes no new dossier.' },
   },
+  alreadySettled: { title: 'This question has settled', body: 'A settled question takes no new dossier.' },
 };

@@ -25,14 +25,16 @@ export interface Save {
 const timeOf = ({ now, market }: Save, earliest: string): number =>
   Math.max(now, Date.parse(earliest), market ? Date.parse(market.fetchedAt) : now);
 
+/** The price in `market` with its age at `time`. Null if there is no record or no price. */
+export const takePriceSnapshot = (market: Save['market'], time: number): Revision['market'] =>
+  market && market.yesPrice !== null ? { price: market.yesPrice, ageMs: time - Date.parse(market.fetchedAt) } : null;
+
 function revise({ content, market }: Save, time: number, previous?: Revision): Revision {
-  const priceNow =
-    market && market.yesPrice !== null ? { price: market.yesPrice, ageMs: time - Date.parse(market.fetchedAt) } : null;
   return {
     savedAt: toInstant(time),
     ...pick(content, LOCKING_FIELDS),
     // Mending a typo never changes what the reader is measured against.
-    market: previous?.reading === content.reading ? previous.market : priceNow,
+    market: previous?.reading === content.reading ? previous.market : takePriceSnapshot(market, time),
   };
 }
 

@@ -17,9 +17,9 @@ import { useServices } from '../../services/context';
 import { strings } from '../../strings';
 import { radius, size, space, themedStyles } from '../../theme';
 import { Callout } from '../../ui/Callout';
+import { FieldError } from '../../ui/fields';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
-import { showToast } from '../../ui/Toast';
 import { Touchable } from '../../ui/Touchable';
 import { openCamera } from './CameraSheet';
 import { takeClipping } from './takeClipping';
@@ -32,34 +32,45 @@ const words = strings.clippings;
 interface ClippingGridProps {
   clippings: Pick<Clipping, 'id'>[];
   onView: (index: number) => void;
-  beforeLeaving: () => Promise<unknown>;
+  saveDraft: () => Promise<unknown>;
   onAdd: (photo: CroppedPhoto) => Promise<unknown>;
 }
 
 /** Thumbnails, followed by the two ways to add another while there is room. */
-export function ClippingGrid({ clippings, onView, beforeLeaving, onAdd }: ClippingGridProps) {
+export function ClippingGrid({ clippings, onView, saveDraft, onAdd }: ClippingGridProps) {
   const styles = useStyles();
   const { photoLibrary, cropper } = useServices();
   const [arePhotosDenied, setPhotosDenied] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
   const openSettings = useSettingsTrip(() => setPhotosDenied(false));
 
   const [width, setWidth] = useState(0);
   const side = Math.max(size.touch, Math.floor((width + space.sm) / TILES_PER_ROW - space.sm));
   const square = { minWidth: side, minHeight: side };
 
-  async function add(source: PhotoSource) {
+  async function addClipping(source: PhotoSource) {
+    setErrorMessage(undefined);
     try {
-      const outcome = await takeClipping(source, { photoLibrary, cropper, openCamera, beforeLeaving });
+      const outcome = await takeClipping(source, { photoLibrary, cropper, openCamera, saveDraft });
       if (outcome === 'cancelled') return;
       setPhotosDenied(outcome === 'denied');
       if (outcome !== 'denied') await onAdd(outcome);
     } catch (error) {
-      showToast(error instanceof DiskFull ? strings.dossiers.failures.diskFull : words.unreadable);
+      setErrorMessage(error instanceof DiskFull ? words.diskFull : words.unreadable);
     }
   }
 
   return (
     <>
+      {/* Messages go above the grid, because the space below it can be off screen. */}
+      {arePhotosDenied && (
+        <Callout
+          icon={ImageOff}
+          {...words.photosDenied}
+          action={{ label: words.openSettings, onPress: openSettings }}
+        />
+      )}
+      <FieldError message={errorMessage} />
       <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {clippings.map(({ id }, index) => {
           const label = words.numbered(index + 1);
@@ -76,24 +87,17 @@ export function ClippingGrid({ clippings, onView, beforeLeaving, onAdd }: Clippi
         })}
         {clippings.length < LIMITS.clippings && (
           <>
-            <AddTile style={square} icon={Camera} label={words.camera} onPress={() => void add('camera')} />
+            <AddTile style={square} icon={Camera} label={words.camera} onPress={() => void addClipping('camera')} />
             <AddTile
               style={square}
               icon={Image}
               label={words.library}
               disabled={arePhotosDenied}
-              onPress={() => void add('library')}
+              onPress={() => void addClipping('library')}
             />
           </>
         )}
       </View>
-      {arePhotosDenied && (
-        <Callout
-          icon={ImageOff}
-          {...words.photosDenied}
-          action={{ label: words.openSettings, onPress: openSettings }}
-        />
-      )}
     </>
   );
 }

@@ -25,29 +25,30 @@ type Picture = Pick<Clipping, 'id' | 'width' | 'height'>;
 
 interface ClippingViewerProps {
   clippings: Picture[];
-  startAt: number;
+  initialIndex: number;
   Caption: ComponentType<{ index: number }>;
   onRemove: (id: string) => void;
 }
 
 /** Pinch or tap twice to zoom; swipe, or use the arrows, for the next. */
-export function ClippingViewer({ clippings, startAt, Caption, onRemove }: ClippingViewerProps) {
+export function ClippingViewer({ clippings, initialIndex, Caption, onRemove }: ClippingViewerProps) {
   const { StickyView } = useServices().keyboard;
   const gallery = useRef<GalleryRefType>(null);
-  const [stage, setStage] = useState<{ width: number; height: number }>();
-  const [wanted, setWanted] = useState(startAt);
-  const last = clippings.length - 1;
-  const index = Math.min(wanted, last);
-  const shown = clippings[index];
-  if (!shown) return null;
+  const [viewportSize, setViewportSize] = useState<{ width: number; height: number }>();
+  const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+  const lastIndex = clippings.length - 1;
+  const index = Math.min(selectedIndex, lastIndex);
+  const clipping = clippings[index];
+  if (!clipping) return null;
 
-  const remove = async () => {
-    if (await confirm({ title: words.removeTitle, body: words.removeBody, action: words.remove })) onRemove(shown.id);
+  const confirmRemoval = async () => {
+    if (await confirm({ title: words.removeTitle, body: words.removeBody, action: words.remove }))
+      onRemove(clipping.id);
   };
 
   const controls = (
     <>
-      {last > 0 && (
+      {lastIndex > 0 && (
         <>
           <IconButton
             icon={ChevronLeft}
@@ -58,21 +59,21 @@ export function ClippingViewer({ clippings, startAt, Caption, onRemove }: Clippi
           <IconButton
             icon={ChevronRight}
             label={words.next}
-            disabled={index === last}
+            disabled={index === lastIndex}
             onPress={() => gallery.current?.setIndex(index + 1)}
           />
         </>
       )}
-      <IconButton icon={Trash} label={words.remove} onPress={() => void remove()} />
+      <IconButton icon={Trash} label={words.remove} onPress={() => void confirmRemoval()} />
     </>
   );
 
   return (
     <Cover title={words.position(index + 1, clippings.length)} aside={controls}>
-      <Column fill onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
-        {stage && (
+      <Column fill onLayout={({ nativeEvent }) => setViewportSize(nativeEvent.layout)}>
+        {viewportSize && (
           <Gallery
-            // It keeps its own place, which a removal would leave past the end.
+            // Gallery keeps its own index, which a removal would leave out of range.
             key={clippings.length}
             ref={gallery}
             data={clippings}
@@ -81,14 +82,14 @@ export function ClippingViewer({ clippings, startAt, Caption, onRemove }: Clippi
             windowSize={3}
             gap={space.lg}
             tapOnEdgeToItem={false}
-            onIndexChange={setWanted}
+            onIndexChange={setSelectedIndex}
             onTap={() => Keyboard.dismiss()}
-            renderItem={({ id, width, height }, place) => (
+            renderItem={({ id, width, height }, itemIndex) => (
               <ClippingImage
                 clippingId={id}
                 size="image"
-                label={words.numbered(place + 1)}
-                style={fitContainer(width / height, stage)}
+                label={words.numbered(itemIndex + 1)}
+                style={fitContainer(width / height, viewportSize)}
               />
             )}
           />
@@ -96,7 +97,7 @@ export function ClippingViewer({ clippings, startAt, Caption, onRemove }: Clippi
       </Column>
       <StickyView>
         <Footer>
-          <Caption key={shown.id} index={index} />
+          <Caption key={clipping.id} index={index} />
         </Footer>
       </StickyView>
     </Cover>

@@ -2,30 +2,30 @@ import type { Dossier, Subject } from '@foreword/domain/dossier';
 import type { Question } from '@foreword/domain/market';
 import type { MarketView } from '../../market/hooks';
 
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import { FormProvider } from 'react-hook-form';
 
 import { latestRevision } from '@foreword/domain/dossier';
 import { FreshnessBanner } from '../../market/parts/states';
-import { useServices } from '../../services/context';
 import { strings } from '../../strings';
-import { space } from '../../theme';
 import { Callout } from '../../ui/Callout';
 import { Screen } from '../../ui/Screen';
 import { CitationsField } from './citations/CitationsField';
 import { DraftBanner } from './DraftBanner';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
+import { getEditorPhase } from './editorPhase';
+import { EditorUnavailable } from './EditorUnavailable';
 import { ConvictionField, WeightField } from './fields/ChoiceFields';
 import { ClippingsField } from './fields/ClippingsField';
 import { HorizonField } from './fields/HorizonField';
 import { CounterpointField, ThesisField } from './fields/ProseFields';
-import { TagsField } from './fields/TagsField';
-import { useAnchors } from './form/useAnchors';
+import { createFormScroller, FormScrollView, ScrollTarget } from './form/scrolling';
+import { useEditorActions } from './form/useEditorActions';
 import { useEntryForm } from './form/useEntryForm';
-import { useExits } from './form/useExits';
 import { LockedForecast } from './history/LockedForecast';
 import { News } from './history/News';
 import { Readings } from './history/Readings';
@@ -35,102 +35,77 @@ import { LateChanges } from './LateChanges';
 import { LeaveGuard } from './LeaveGuard';
 import { ReadingCard } from './reading/ReadingCard';
 import { SubjectHeading } from './SubjectHeading';
-
-/** Room under the caret for the footer, which rides on the keyboard, and for a field's message or the next field. */
-const CARET_CLEARANCE = 168;
+import { TagsField } from './tags/TagsField';
 
 interface EditorProps {
   subject: Subject;
   dossier: Dossier | undefined;
   market: MarketView<Question>;
-  onDiscarded: () => void;
+  onDraftDiscarded: () => void;
 }
 
-export function Editor({ subject, dossier, market, onDiscarded }: EditorProps) {
-  const { AwareScrollView } = useServices().keyboard;
-  const entry = useEntryForm(subject, dossier);
-  const { attachScroller, at, reveal } = useAnchors();
-  const lockedAt = dossier?.counterpointLockedAt ?? null;
-  const isLocked = lockedAt !== null;
-  const isTooLate = !dossier && market.data?.status === 'settled';
-  const exits = useExits(entry, { market: market.data, isLocked, reveal, onDiscarded });
+export function Editor({ subject, dossier, market, onDraftDiscarded }: EditorProps) {
+  // The cache still holds a removed question, but its price is no longer the market's.
+  const isListed = market.trouble !== 'notFound' && !dossier?.unlisted;
+  const question = isListed ? market.data : undefined;
+  const phase = getEditorPhase(dossier, market.data);
+
+  const { form, writer, baseEntry, restoredDraft } = useEntryForm(subject, dossier);
+  const [scroller] = useState(createFormScroller);
+  const actions = useEditorActions({ form, writer, scroller, baseEntry, question });
+
+  // A new phase changes what saving does, and the callout that explains it is at the top.
+  useEffect(() => {
+    Keyboard.dismiss();
+    scroller.scrollToTop();
+  }, [phase, scroller]);
+
+  if (phase === 'draftOnly' && !writer.hasUnsavedChanges()) return <EditorUnavailable market={market} />;
 
   return (
-    <FormProvider {...entry.form}>
+    <FormProvider {...form}>
       <Screen>
-        <LeaveGuard keeper={entry.keeper} />
-        <EditorHeader questionId={subject.id} dossier={dossier} onDeleted={exits.abandon} />
-        {!isLocked && !dossier?.unlisted && <FreshnessBanner of={market} />}
-        {entry.restoredFrom && <DraftBanner writtenAt={entry.restoredFrom} onDiscard={exits.discardDraft} />}
+        <LeaveGuard writer={writer} />
+        <EditorHeader questionId={subject.id} dossier={dossier} onDeleted={actions.discardChanges} />
+        {phase !== 'locked' && !dossier?.unlisted && <FreshnessBanner of={market} />}
+        {restoredDraft && <DraftBanner draft={restoredDraft} writer={writer} onDiscarded={onDraftDiscarded} />}
 
-        <AwareScrollView
-          ref={attachScroller}
-          bottomOffset={CARET_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-        >
-          <View ref={at('page')} collapsable={false} style={styles.page}>
-            <SubjectHeading subject={subject} dossier={dossier} price={market.data?.yesPrice ?? null} />
-            {isTooLate && (
-              <Callout icon={Lock} title={strings.editor.late.title} body={strings.editor.late.noDossierBody} />
-            )}
-            {!isLocked && market.data?.status === 'closed' && <Callout icon={Clock} {...strings.editor.news.closed} />}
-            {dossier && <News dossier={dossier} onCompareRules={() => reveal('rule')} />}
+        <FormScrollView scroller={scroller}>
+          <SubjectHeading subject={subject} dossier={dossier} question={question} />
+          {phase === 'draftOnly' && <Callout icon={Lock} {...strings.editor.news.draftOnly} />}
+          {phase === 'closed' && <Callout icon={Clock} {...strings.editor.news.closed} />}
+          {dossier && <News dossier={dossier} onCompareRules={scroller.scrollToRule} />}
 
-            {dossier && isLocked ? (
-              <>
-                <LateChanges saved={entry.untouched} />
-                <Verdict dossier={dossier} />
-                <LockedForecast dossier={dossier} lockedAt={lockedAt} />
-                <Readings dossier={dossier} />
-              </>
-            ) : (
-              <>
-                <View ref={at('reading')}>
-                  <ReadingCard subject={subject} saved={dossier && latestRevision(dossier)} market={market.data} />
-                </View>
-                <ConvictionField />
-                <WeightField />
-                <View ref={at('horizon')}>
-                  <HorizonField />
-                </View>
-              </>
-            )}
+          {dossier?.counterpointLockedAt ? (
+            <>
+              <LateChanges saved={baseEntry} />
+              <Verdict dossier={dossier} />
+              <LockedForecast dossier={dossier} lockedAt={dossier.counterpointLockedAt} />
+              <Readings dossier={dossier} />
+              <ThesisField hint={strings.editor.thesis.afterLock} />
+            </>
+          ) : (
+            <>
+              <ReadingCard subject={subject} savedRevision={dossier && latestRevision(dossier)} question={question} />
+              <ConvictionField />
+              <WeightField />
+              <HorizonField />
+              <ThesisField />
+              <CounterpointField />
+              {dossier && <Readings dossier={dossier} />}
+            </>
+          )}
 
-            <View ref={at('thesis')}>
-              <ThesisField isLocked={isLocked} />
-            </View>
-            {!isLocked && (
-              <View ref={at('counterpoint')}>
-                <CounterpointField />
-              </View>
-            )}
-            {dossier && !isLocked && <Readings dossier={dossier} />}
-            <View ref={at('citations')}>
-              <CitationsField />
-            </View>
-            <View ref={at('tags')}>
-              <TagsField />
-            </View>
-            <View ref={at('clippings')}>
-              <ClippingsField keeper={entry.keeper} />
-            </View>
-            <View ref={at('rule')}>
-              <Rules original={subject.rulesText} changed={dossier?.changedRulesText ?? null} />
-            </View>
-          </View>
-        </AwareScrollView>
+          <CitationsField />
+          <TagsField />
+          <ClippingsField writer={writer} />
+          <ScrollTarget name="rule">
+            <Rules original={subject.rulesText} changed={dossier?.changedRulesText ?? null} />
+          </ScrollTarget>
+        </FormScrollView>
 
-        <EditorFooter
-          keeper={entry.keeper}
-          label={isTooLate ? strings.editor.draft.keep : strings.editor[isLocked ? 'saveNotes' : 'save']}
-          onPress={isTooLate ? exits.keepDraft : exits.save}
-        />
+        <EditorFooter phase={phase} actions={actions} writer={writer} />
       </Screen>
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
-});

@@ -8,7 +8,7 @@ import { strings } from '../../strings';
 import { Callout } from '../../ui/Callout';
 import { confirm } from '../../ui/sheets/confirm';
 import { Text } from '../../ui/Text';
-import { describeLateChanges, withoutLateChanges } from './form/lateChanges';
+import { describeLateChanges, revertLateChanges } from './form/lateChanges';
 
 const words = strings.editor.late;
 
@@ -20,7 +20,7 @@ export function LateChanges({ saved }: { saved: Entry }) {
   if (!changes) return null;
 
   async function leaveOut() {
-    if (await confirm(words.leaveOut)) setValues(withoutLateChanges(getValues(), saved));
+    if (await confirm(words.leaveOut)) setValues(revertLateChanges(getValues(), saved));
   }
 
   return (

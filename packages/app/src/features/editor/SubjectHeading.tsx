@@ -1,4 +1,5 @@
 import type { Dossier, Flag, Subject } from '@foreword/domain/dossier';
+import type { Question } from '@foreword/domain/market';
 
 import { flagsOf, stateOf } from '@foreword/domain/dossier';
 import { toCalendarDate } from '@foreword/domain/time';
@@ -10,43 +11,48 @@ import { strings } from '../../strings';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
-/** The other flags need explaining, and have a callout each. */
-const PLAIN_FLAGS: Flag[] = ['marketMoved', 'pastHorizon'];
+/** Each of the other flags has a callout that explains it. */
+const BADGE_FLAGS: Flag[] = ['marketMoved', 'pastHorizon'];
 
 interface SubjectHeadingProps {
   subject: Subject;
   dossier: Dossier | undefined;
-  price: number | null;
+  question: Question | undefined;
 }
 
-export function SubjectHeading({ subject, dossier, price }: SubjectHeadingProps) {
+export function SubjectHeading({ subject, dossier, question }: SubjectHeadingProps) {
   const { dates, clock } = useServices();
-  const { closeTime } = subject;
-  const closing =
-    closeTime &&
-    !dossier?.settlement &&
-    strings.editor[Date.parse(closeTime) > clock.now() ? 'closes' : 'dueToClose'](dates.day(closeTime));
-  const facts = dotted(outcomeName(subject), closing);
+
+  function describeCloseTime() {
+    const hasEnded = dossier?.counterpointLockedAt || dossier?.unlisted || (question && question.status !== 'open');
+    if (hasEnded || subject.closeTime === null) return undefined;
+    const day = dates.day(subject.closeTime);
+    return Date.parse(subject.closeTime) > clock.now() ? strings.editor.closes(day) : strings.editor.dueToClose(day);
+  }
+
+  const outcome = outcomeName(subject);
+  // A bare "Yes" under the title would be read as the result.
+  const subtitle = dotted(outcome !== strings.common.side.yes && outcome, describeCloseTime());
 
   return (
     <Column gap="xs">
-      {dossier && <Standing dossier={dossier} price={price} />}
+      {dossier && <DossierBadges dossier={dossier} price={question?.yesPrice ?? null} />}
       <Text role="heading" variant="title">
         {subject.title}
       </Text>
-      {facts !== '' && (
+      {subtitle !== '' && (
         <Text variant="detail" tone="secondary">
-          {facts}
+          {subtitle}
         </Text>
       )}
     </Column>
   );
 }
 
-function Standing({ dossier, price }: { dossier: Dossier; price: number | null }) {
+function DossierBadges({ dossier, price }: { dossier: Dossier; price: number | null }) {
   const { dates, clock } = useServices();
   if (stateOf(dossier) === 'open') {
-    const flags = flagsOf(dossier, price, toCalendarDate(clock.now())).filter((flag) => PLAIN_FLAGS.includes(flag));
+    const flags = flagsOf(dossier, price, toCalendarDate(clock.now())).filter((flag) => BADGE_FLAGS.includes(flag));
     return (
       flags.length > 0 && (
         <Row wrap>

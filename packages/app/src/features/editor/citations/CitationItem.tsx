@@ -53,7 +53,7 @@ export function CitationItem({ index, onRemove }: { index: number; onRemove: () 
         {...field('url')}
         {...leadsTo('note')}
         limit={LIMITS.note}
-        aside={words.optional}
+        hint={words.optional}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
@@ -61,7 +61,7 @@ export function CitationItem({ index, onRemove }: { index: number; onRemove: () 
       <EntryTextField
         {...field('note')}
         limit={LIMITS.note}
-        aside={words.optional}
+        hint={words.optional}
         isProse
         multiline
         scrollEnabled={false}

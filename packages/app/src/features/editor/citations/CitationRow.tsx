@@ -16,7 +16,7 @@ import { Column, Row, useSurfaces } from '../../../ui/layout';
 import { choose } from '../../../ui/sheets/choose';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
-import { hostOf } from './citation';
+import { getHostName } from './citation';
 import { openPage } from './PageViewer';
 
 const NOTE_LINES = 4;
@@ -49,7 +49,7 @@ export function CitationRow({ citation: { title, url, note }, onEdit, onRemove }
           <Text variant="bodyStrong">{title}</Text>
           {url !== null && (
             <Text variant="caption" tone="muted">
-              {hostOf(url)}
+              {getHostName(url)}
             </Text>
           )}
           {note !== '' && (

@@ -1,39 +1,45 @@
 import type { Entry } from '@foreword/domain/dossier';
 
+import { StyleSheet } from 'react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 
 import { LIMITS } from '@foreword/domain/dossier';
 import { strings } from '../../../strings';
+import { space } from '../../../theme';
 import { TextButton } from '../../../ui/Button';
 import { FieldError } from '../../../ui/fields';
-import { Overline } from '../../../ui/headings';
-import { Column } from '../../../ui/layout';
 import { Counter } from '../fields/Counter';
-import { wordFault } from '../form/useField';
+import { FieldSection } from '../fields/FieldSection';
+import { describeValidationError } from '../form/validationErrors';
 import { CitationItem } from './CitationItem';
 
-const words = strings.editor.citations;
+const labels = strings.editor.citations;
 
 export function CitationsField() {
   const { fields, append, remove } = useFieldArray<Entry, 'citations'>({ name: 'citations' });
-  const add = () => append({ id: uuid(), title: '', url: null, note: '' });
+  const addCitation = () => append({ id: uuid(), title: '', url: null, note: '' });
+  const counter = <Counter count={fields.length} limit={LIMITS.citations} />;
   return (
-    <Column>
-      <Column gap="sm">
-        <Overline title={words.title} aside={<Counter count={fields.length} limit={LIMITS.citations} />} />
-        {fields.map(({ id }, index) => (
-          <CitationItem key={id} index={index} onRemove={() => remove(index)} />
-        ))}
-        <ListFault />
-      </Column>
-      {fields.length < LIMITS.citations && <TextButton icon={Plus} label={words.add} onPress={add} />}
-    </Column>
+    <FieldSection name="citations" title={labels.title} hint={counter}>
+      {fields.map(({ id }, index) => (
+        <CitationItem key={id} index={index} onRemove={() => remove(index)} />
+      ))}
+      <CitationCountError />
+      {fields.length < LIMITS.citations && (
+        <TextButton icon={Plus} label={labels.add} onPress={addCitation} style={styles.addButton} />
+      )}
+    </FieldSection>
   );
 }
 
-function ListFault() {
+function CitationCountError() {
   const { citations } = useFormState<Entry>({ name: 'citations', exact: true }).errors;
-  return <FieldError message={wordFault(citations?.root ?? citations)} />;
+  return <FieldError message={describeValidationError(citations?.root ?? citations)} />;
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target is taller than its label, and supplies the spacing.
+  addButton: { marginVertical: -space.sm },
+});

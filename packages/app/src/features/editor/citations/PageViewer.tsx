@@ -10,7 +10,7 @@ import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/Notice';
 import { present } from '../../../ui/sheets/present';
 import { Cover } from '../../../ui/sheets/Sheet';
-import { hostOf } from './citation';
+import { getHostName } from './citation';
 
 /** Shows that loading has begun, before the page reports anything. */
 const FIRST_PROGRESS = 0.1;
@@ -35,7 +35,7 @@ function PageViewer({ url }: { url: string }) {
   }
 
   return (
-    <Cover title={hostOf(address)}>
+    <Cover title={getHostName(address)}>
       {hasFailed ? (
         <Notice
           icon={Unplug}

@@ -1,13 +1,16 @@
 import { CONVICTIONS, WEIGHTS } from '@foreword/domain/dossier';
 import { strings } from '../../../strings';
-import { Overline } from '../../../ui/headings';
-import { Column } from '../../../ui/layout';
 import { Segmented } from '../../../ui/Segmented';
 import { useField } from '../form/useField';
+import { FieldSection } from './FieldSection';
 
 const { conviction, weight } = strings.editor;
 
-const CONVICTION_OPTIONS = CONVICTIONS.map((value) => ({ value, label: String(value) }));
+const CONVICTION_OPTIONS = CONVICTIONS.map((value) => ({
+  value,
+  label: String(value),
+  accessibilityLabel: `${value}, ${conviction.words[value]}`,
+}));
 
 const WEIGHT_OPTIONS = WEIGHTS.map((value) => ({
   value,
@@ -17,19 +20,17 @@ const WEIGHT_OPTIONS = WEIGHTS.map((value) => ({
 export function ConvictionField() {
   const { value, onChange } = useField('conviction');
   return (
-    <Column gap="sm">
-      <Overline title={conviction.title} aside={conviction.words[value]} />
+    <FieldSection name="conviction" title={conviction.title} hint={conviction.words[value]}>
       <Segmented label={conviction.title} options={CONVICTION_OPTIONS} value={value} onChange={onChange} />
-    </Column>
+    </FieldSection>
   );
 }
 
 export function WeightField() {
   const { value, onChange } = useField('weight');
   return (
-    <Column gap="sm">
-      <Overline title={weight.title} aside={weight.effects[value]} />
+    <FieldSection name="weight" title={weight.title} hint={weight.effects[value]}>
       <Segmented label={weight.title} options={WEIGHT_OPTIONS} value={value} onChange={onChange} />
-    </Column>
+    </FieldSection>
   );
 }

@@ -1,69 +1,74 @@
 import type { Entry } from '@foreword/domain/dossier';
-import type { DraftKeeper } from '../form/draftKeeper';
+import type { EntryWriter } from '../form/entryWriter';
 
 import { FormProvider, useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { LIMITS } from '@foreword/domain/dossier';
 import { strings } from '../../../strings';
 import { FieldError } from '../../../ui/fields';
-import { Overline } from '../../../ui/headings';
-import { Column } from '../../../ui/layout';
 import { present } from '../../../ui/sheets/present';
 import { ClippingGrid } from '../../clippings/ClippingGrid';
 import { ClippingViewer } from '../../clippings/ClippingViewer';
-import { wordFault } from '../form/useField';
+import { describeValidationError } from '../form/validationErrors';
 import { Counter } from './Counter';
+import { FieldSection } from './FieldSection';
 import { CaptionField } from './ProseFields';
 
-const words = strings.clippings;
-
-/** Without their captions, so that typing one renders no picture. */
+/** Omits the captions, so that typing one renders no image. */
 const useClippings = () =>
-  useWatch({ compute: ({ clippings }: Entry) => clippings.map(({ caption, ...picture }) => picture) });
+  useWatch({ compute: ({ clippings }: Entry) => clippings.map(({ caption, ...image }) => image) });
 
-export function ClippingsField({ keeper }: { keeper: DraftKeeper }) {
+export function ClippingsField({ writer }: { writer: EntryWriter }) {
   const form = useFormContext<Entry>();
   const clippings = useClippings();
 
-  const view = (index: number) =>
+  const openViewer = (index: number) =>
     present((close) => (
       <FormProvider {...form}>
-        <Viewer startAt={index} onEmptied={close} />
+        <EntryClippingViewer initialIndex={index} onLastRemoved={close} />
       </FormProvider>
     ));
 
+  const counter = <Counter count={clippings.length} limit={LIMITS.clippings} />;
   return (
-    <Column gap="sm">
-      <Overline title={words.title} aside={<Counter count={clippings.length} limit={LIMITS.clippings} />} />
+    <FieldSection name="clippings" title={strings.clippings.title} hint={counter}>
       <ClippingGrid
         clippings={clippings}
-        onView={(index) => void view(index)}
-        beforeLeaving={keeper.keep}
-        onAdd={keeper.addClipping}
+        onView={(index) => void openViewer(index)}
+        saveDraft={writer.syncDraft}
+        onAdd={writer.addClipping}
       />
-      <Faults count={clippings.length} />
-    </Column>
+      <ClippingsError clippingCount={clippings.length} />
+    </FieldSection>
   );
 }
 
-function Faults({ count }: { count: number }) {
-  const faults = useFormState<Entry>({ name: 'clippings' }).errors.clippings;
-  const ofCaptions = Array.from({ length: count }, (_, index) => {
-    const fault = wordFault(faults?.[index]?.caption);
-    return fault && words.captionFault(index + 1, fault);
+/** A caption is visible only in the viewer, so its error is repeated here with the clipping's number. */
+function ClippingsError({ clippingCount }: { clippingCount: number }) {
+  const errors = useFormState<Entry>({ name: 'clippings' }).errors.clippings;
+  const captionMessages = Array.from({ length: clippingCount }, (_, index) => {
+    const message = describeValidationError(errors?.[index]?.caption);
+    return message && strings.clippings.captionError(index + 1, message);
   });
-  return <FieldError message={wordFault(faults?.root ?? faults) ?? ofCaptions.find(Boolean)} />;
+  return <FieldError message={describeValidationError(errors?.root ?? errors) ?? captionMessages.find(Boolean)} />;
 }
 
-function Viewer({ startAt, onEmptied }: { startAt: number; onEmptied: () => void }) {
+function EntryClippingViewer({ initialIndex, onLastRemoved }: { initialIndex: number; onLastRemoved: () => void }) {
   const { getValues, setValue } = useFormContext<Entry>();
   const clippings = useClippings();
 
-  function remove(id: string) {
-    const rest = getValues('clippings').filter((clipping) => clipping.id !== id);
-    if (rest.length === 0) onEmptied();
-    setValue('clippings', rest, { shouldValidate: true });
+  function removeClipping(id: string) {
+    const remaining = getValues('clippings').filter((clipping) => clipping.id !== id);
+    if (remaining.length === 0) onLastRemoved();
+    setValue('clippings', remaining, { shouldValidate: true });
   }
 
-  return <ClippingViewer clippings={clippings} startAt={startAt} Caption={CaptionField} onRemove={remove} />;
+  return (
+    <ClippingViewer
+      clippings={clippings}
+      initialIndex={initialIndex}
+      Caption={CaptionField}
+      onRemove={removeClipping}
+    />
+  );
 }

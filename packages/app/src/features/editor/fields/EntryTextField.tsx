@@ -6,36 +6,39 @@ import { useFormContext } from 'react-hook-form';
 
 import { characterCount } from '@foreword/domain/dossier';
 import { TextField } from '../../../ui/fields';
-import { Overline } from '../../../ui/headings';
-import { Column } from '../../../ui/layout';
 import { useField } from '../form/useField';
-import { Counter, isNearLimit } from './Counter';
+import { CharacterCounter } from './Counter';
+import { FieldSection } from './FieldSection';
 
-interface EntryTextFieldProps extends TextFieldProps {
+interface EntryTextInputProps extends TextFieldProps {
   name: 'thesis' | 'counterpoint' | `citations.${number}.${'title' | 'url' | 'note'}` | `clippings.${number}.caption`;
+  /** In characters. Not applied as `maxLength`, which would truncate a long paste. */
   limit: number;
-  /** Gives way to a counter as the limit nears. */
-  aside?: ReactNode;
 }
 
-/** A labelled text of the entry. It has no `maxLength`: a long paste stays whole, with a message. */
-export function EntryTextField({ name, limit, aside, ...props }: EntryTextFieldProps) {
-  const { trigger } = useFormContext<Entry>();
-  const { value, onChange, attach, error } = useField(name);
-  const count = characterCount(value ?? '');
+export function EntryTextField({ hint, ...inputProps }: EntryTextInputProps & { hint?: ReactNode }) {
+  return (
+    <FieldSection name={inputProps.name} title={inputProps.label} hint={hint}>
+      <EntryTextInput {...inputProps} />
+    </FieldSection>
+  );
+}
 
-  function type(text: string) {
-    onChange(text);
-    if (error || characterCount(text) > limit) void trigger(name);
+function EntryTextInput({ name, limit, ...props }: EntryTextInputProps) {
+  const { trigger } = useFormContext<Entry>();
+  const { value, onChange, registerInput, error } = useField(name);
+  const text = value ?? '';
+
+  function changeText(nextText: string) {
+    onChange(nextText);
+    if (error || characterCount(nextText) > limit) void trigger(name);
   }
 
   return (
-    <Column gap="sm">
-      <Overline
-        title={props.label}
-        aside={isNearLimit(count, limit) ? <Counter count={count} limit={limit} /> : aside}
-      />
-      <TextField ref={attach} value={value ?? ''} onChangeText={type} error={error} {...props} />
-    </Column>
+    <>
+      <TextField ref={registerInput} value={text} onChangeText={changeText} error={error} {...props} />
+      {/* Below the input, because the label of a long text is many screens above the caret. */}
+      <CharacterCounter count={characterCount(text)} limit={limit} />
+    </>
   );
 }

@@ -6,12 +6,12 @@ import { useServices } from '../../../services/context';
 import { strings } from '../../../strings';
 import { space } from '../../../theme';
 import { FieldError } from '../../../ui/fields';
-import { Overline } from '../../../ui/headings';
 import { Icon } from '../../../ui/Icon';
-import { Column, Row, useSurfaces } from '../../../ui/layout';
+import { Row, useSurfaces } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 import { useField } from '../form/useField';
+import { FieldSection } from './FieldSection';
 
 const words = strings.editor.horizon;
 
@@ -20,7 +20,7 @@ export function HorizonField() {
   const { control } = useSurfaces();
   const { value, onChange, error } = useField('horizon');
 
-  async function pick() {
+  async function pickHorizon() {
     Keyboard.dismiss();
     const earliest = toCalendarDate(clock.now());
     const day = await datePicker.pick({ value: value < earliest ? earliest : value, earliest });
@@ -28,11 +28,10 @@ export function HorizonField() {
   }
 
   return (
-    <Column gap="sm">
-      <Overline title={words.title} />
+    <FieldSection name="horizon" title={words.title}>
       <Touchable
         aria-label={words.named(dates.fullDate(value))}
-        onPress={() => void pick()}
+        onPress={() => void pickHorizon()}
         style={[control, styles.row]}
       >
         <Icon glyph={Calendar} tone="muted" />
@@ -44,7 +43,7 @@ export function HorizonField() {
         </Row>
       </Touchable>
       <FieldError message={error} />
-    </Column>
+    </FieldSection>
   );
 }
 

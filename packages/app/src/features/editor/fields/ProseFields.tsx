@@ -9,14 +9,14 @@ import { size, space, typeScale } from '../../../theme';
 import { IconNote } from '../IconNote';
 import { EntryTextField } from './EntryTextField';
 
-function ProseField({ name, aside }: { name: 'thesis' | 'counterpoint'; aside: ReactNode }) {
+function ProseField({ name, hint }: { name: 'thesis' | 'counterpoint'; hint: ReactNode }) {
   const { title, placeholder } = strings.editor[name];
   return (
     <EntryTextField
       name={name}
       label={title}
       placeholder={placeholder}
-      aside={aside}
+      hint={hint}
       limit={LIMITS.prose}
       isProse
       multiline
@@ -26,12 +26,10 @@ function ProseField({ name, aside }: { name: 'thesis' | 'counterpoint'; aside: R
   );
 }
 
-export const ThesisField = ({ isLocked }: { isLocked: boolean }) => (
-  <ProseField name="thesis" aside={isLocked && strings.editor.thesis.afterLock} />
-);
+export const ThesisField = ({ hint }: { hint?: string }) => <ProseField name="thesis" hint={hint} />;
 
 export const CounterpointField = () => (
-  <ProseField name="counterpoint" aside={<IconNote icon={LockOpen} text={strings.editor.counterpoint.locks} />} />
+  <ProseField name="counterpoint" hint={<IconNote icon={LockOpen} text={strings.editor.counterpoint.locks} />} />
 );
 
 export const CaptionField = ({ index }: { index: number }) => (
@@ -48,9 +46,9 @@ export const CaptionField = ({ index }: { index: number }) => (
   />
 );
 
-const heightOf = (lines: number) => lines * typeScale.prose.lineHeight + 2 * (space.sm + size.hairline);
+const getInputHeight = (lineCount: number) => lineCount * typeScale.prose.lineHeight + 2 * (space.sm + size.hairline);
 
 const styles = StyleSheet.create({
-  prose: { minHeight: heightOf(2) },
-  caption: { maxHeight: heightOf(4) },
+  prose: { minHeight: getInputHeight(2) },
+  caption: { maxHeight: getInputHeight(4) },
 });

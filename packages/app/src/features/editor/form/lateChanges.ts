@@ -27,14 +27,14 @@ export function describeLateChanges(entry: Entry, saved: Entry, dates: DateForma
   return [figures, prose].filter(Boolean).join('\n');
 }
 
-export const withoutLateChanges = (entry: Entry, saved: Entry): Entry => ({
+export const revertLateChanges = (entry: Entry, saved: Entry): Entry => ({
   ...entry,
   ...pick(saved, FORECAST_FIELDS),
 });
 
 /** The entry as a locked dossier can take it: the forecast as it was saved, and the late changes as a note. */
-export function withLateChangesAsNote(entry: Entry, saved: Entry, dates: DateFormats): Entry {
+export function moveLateChangesToThesis(entry: Entry, saved: Entry, dates: DateFormats): Entry {
   const changes = describeLateChanges(entry, saved, dates);
   const note = changes && `\n\n${strings.editor.late.noteHeading}\n${changes}`;
-  return { ...withoutLateChanges(entry, saved), thesis: entry.thesis + note };
+  return { ...revertLateChanges(entry, saved), thesis: entry.thesis + note };
 }

@@ -7,43 +7,45 @@ import { useForm } from 'react-hook-form';
 
 import { blankEntry, entryOf, entryRules } from '@foreword/domain/dossier';
 import { useServices } from '../../../services/context';
-import { createDraftKeeper } from './draftKeeper';
+import { createEntryWriter } from './entryWriter';
 
-/** A form on the domain's rules that starts from the waiting draft, if there is one, and keeps it up to date. */
+/** A form on the domain's rules that starts from the stored draft, if there is one, and keeps it up to date. */
 export function useEntryForm(subject: Subject, dossier: Dossier | undefined) {
   const { dossiers, clock } = useServices();
-  const [draft] = useState(() => dossiers.getDraft(subject.id));
-  const [untouched] = useState(() => {
+  const [restoredDraft] = useState(() => dossiers.getDraft(subject.id));
+  const [baseEntry] = useState(() => {
     if (!dossier) return blankEntry(subject, clock.now());
     const tagNames = dossiers.tagsOf(dossier).map(({ name }) => name);
     return entryOf(dossier, tagNames);
   });
 
   const form = useForm<Entry>({
-    defaultValues: draft?.entry ?? untouched,
-    // Built at each check, since midnight can pass while the editor is open.
-    resolver: (...check) => zodResolver(entryRules(clock.now(), dossier?.horizon), {}, { raw: true })(...check),
+    defaultValues: restoredDraft?.entry ?? baseEntry,
+    // Built for each validation, since midnight can pass while the editor is open.
+    resolver: (...args) => zodResolver(entryRules(clock.now(), dossier?.horizon), {}, { raw: true })(...args),
+    // The library would skip an invalid field that has no text input, such as the horizon.
+    shouldFocusError: false,
   });
 
-  const [keeper] = useState(() =>
-    createDraftKeeper(dossiers, {
+  const [writer] = useState(() =>
+    createEntryWriter(dossiers, {
       subject,
-      untouched,
-      read: form.getValues,
+      baseEntry,
+      getEntry: form.getValues,
       setClippings: (clippings) => form.setValue('clippings', clippings),
     }),
   );
 
   const { subscribe } = form;
   useEffect(() => {
-    const unsubscribe = subscribe({ formState: { values: true }, callback: keeper.keepSoon });
-    const appState = AppState.addEventListener('change', keeper.keepSoon.flush);
+    const unsubscribe = subscribe({ formState: { values: true }, callback: writer.scheduleDraftSync });
+    const appStateSubscription = AppState.addEventListener('change', writer.scheduleDraftSync.flush);
     return () => {
       unsubscribe();
-      appState.remove();
-      keeper.keepSoon.flush();
+      appStateSubscription.remove();
+      writer.scheduleDraftSync.flush();
     };
-  }, [subscribe, keeper]);
+  }, [subscribe, writer]);
 
-  return { form, keeper, untouched, restoredFrom: draft?.updatedAt };
+  return { form, writer, baseEntry, restoredDraft };
 }

@@ -2,6 +2,7 @@ import type { Dossier } from '@foreword/domain/dossier';
 import type { LogEntry } from './readingLog';
 
 import { useState } from 'react';
+import { compact } from 'es-toolkit';
 
 import { comparablePrice } from '@foreword/domain/dossier';
 import { ReadingTrack } from '../../../dossiers/ReadingTrack';
@@ -45,31 +46,42 @@ function ReadingRow({ revision, mark, note, isAfterClose }: LogEntry) {
   const styles = useStyles();
   const { dates } = useServices();
 
-  const open = () =>
+  const { savedAt, reading } = revision;
+  const priceLabel = words.market(formatPrice(revision.market?.price ?? null));
+  const markLabel = mark && words[mark];
+  const accessibilityLabel = compact([
+    dates.dayAndTime(savedAt),
+    strings.editor.forecast.reading(reading),
+    priceLabel,
+    markLabel,
+    note,
+  ]).join(', ');
+
+  const showRevision = () =>
     present(() => (
-      <Sheet title={words.savedAt(dates.dayAndTime(revision.savedAt))}>
+      <Sheet title={words.savedAt(dates.dayAndTime(savedAt))}>
         {isAfterClose && <Text tone="secondary">{words.afterCloseBody}</Text>}
         <RevisionText revision={revision} />
       </Sheet>
     ));
 
   return (
-    <Touchable onPress={() => void open()} style={styles.row}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => void showRevision()} style={styles.row}>
       <Row wrap>
         <Text variant="detail" tone="secondary" style={styles.day}>
-          {dates.day(revision.savedAt)}
+          {dates.daysAhead(savedAt) === 0 ? dates.time(savedAt) : dates.day(savedAt)}
         </Text>
         <Text variant="heading" tone={isAfterClose ? 'muted' : 'you'} style={styles.reading}>
-          {revision.reading}
+          {reading}
         </Text>
         <Row style={styles.track}>
-          <ReadingTrack reading={revision.reading} market={comparablePrice(revision)} />
+          <ReadingTrack reading={reading} market={comparablePrice(revision)} />
         </Row>
         <Text variant="caption" tone="muted" style={styles.market}>
-          {words.market(formatPrice(revision.market?.price ?? null))}
+          {priceLabel}
         </Text>
         <Text variant="caption" tone={mark === 'scored' ? 'text' : 'muted'} align="right" style={styles.mark}>
-          {mark && words[mark]}
+          {markLabel}
         </Text>
       </Row>
       {note !== '' && (

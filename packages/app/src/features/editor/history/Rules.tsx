@@ -32,15 +32,19 @@ function RuleComparison({ before, after }: { before: string; after: string }) {
       ));
 
   return (
-    <Column gap="sm">
-      <Overline title={words.after} />
-      <Text variant="prose" tone="secondary" selectable>
-        {marked('added', 'removed') ?? after}
-      </Text>
-      <Overline title={words.before} />
-      <Text variant="prose" tone="secondary" selectable>
-        {marked('removed', 'added') ?? before}
-      </Text>
+    <Column gap="lg">
+      <Column gap="xs">
+        <Overline title={words.after} />
+        <Text variant="prose" tone="secondary" selectable>
+          {marked('added', 'removed') ?? after}
+        </Text>
+      </Column>
+      <Column gap="xs">
+        <Overline title={words.before} />
+        <Text variant="prose" tone="secondary" selectable>
+          {marked('removed', 'added') ?? before}
+        </Text>
+      </Column>
     </Column>
   );
 }

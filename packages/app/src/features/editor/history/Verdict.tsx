@@ -7,15 +7,19 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 
-import { callOf, comparablePrice, verdictOf } from '@foreword/domain/dossier';
+import { callOf, comparablePrice, errorPoints, verdictOf } from '@foreword/domain/dossier';
 import { formatPrice } from '../../../format/numbers';
 import { useServices } from '../../../services/context';
 import { strings } from '../../../strings';
+import { space } from '../../../theme';
 import { Callout } from '../../../ui/Callout';
 import { Icon } from '../../../ui/Icon';
-import { Card, Column, Row } from '../../../ui/layout';
+import { Card, Column, Divider, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { formatError, whyNotCompared } from '../wording';
+
+/** Fits two figure labels at the default text size. */
+const MIN_PAIR_WIDTH = 156;
 
 const words = strings.editor.verdict;
 
@@ -41,7 +45,11 @@ export function Verdict({ dossier }: { dossier: Dossier }) {
 function Score({ revision, result }: { revision: Revision; result: Side }) {
   const call = callOf(revision.reading);
   const { icon, tone, title } = call ? OUTCOMES[call === result ? 'right' : 'wrong'] : OUTCOMES.noCall;
-  const note = [!call && words.noCallBody, whyNotCompared(revision)].filter(Boolean).join(' ');
+  const price = comparablePrice(revision);
+  const comparison =
+    price === null
+      ? whyNotCompared(revision)
+      : words.againstMarket(errorPoints(price, result) - errorPoints(revision.reading, result));
   return (
     <Card>
       <Row>
@@ -51,19 +59,23 @@ function Score({ revision, result }: { revision: Revision; result: Side }) {
         </Text>
       </Row>
       {/* In pairs, so that a narrow page breaks between the readings and the errors. */}
-      <Row wrap>
-        <Row wrap style={styles.grow}>
+      <Row wrap gap="none" style={styles.figures}>
+        <Row wrap gap="none" style={[styles.figures, styles.pair]}>
           <Figure label={words.yourReading} value={String(revision.reading)} tone="you" />
           <Figure label={words.marketThen} value={formatPrice(revision.market?.price ?? null)} tone="market" />
         </Row>
-        <Row wrap style={styles.grow}>
+        <Row wrap gap="none" style={[styles.figures, styles.pair]}>
           <Figure label={words.yourError} value={formatError(revision.reading, result)} />
-          <Figure label={words.marketError} value={formatError(comparablePrice(revision), result)} />
+          <Figure label={words.marketError} value={formatError(price, result)} />
         </Row>
       </Row>
-      {note !== '' && (
+      <Divider />
+      <Text variant="detail" tone="secondary">
+        {comparison}
+      </Text>
+      {!call && (
         <Text variant="caption" tone="muted">
-          {note}
+          {words.noCallBody}
         </Text>
       )}
     </Card>
@@ -72,7 +84,7 @@ function Score({ revision, result }: { revision: Revision; result: Side }) {
 
 function Figure({ label, value, tone }: { label: string; value: string; tone?: Colour }) {
   return (
-    <Column accessible role="group" aria-label={`${label} ${value}`} style={styles.grow}>
+    <Column accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
       <Text variant="figure" tone={tone}>
         {value}
       </Text>
@@ -83,4 +95,8 @@ function Figure({ label, value, tone }: { label: string; value: string; tone?: C
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start', rowGap: space.sm },
+  pair: { flexGrow: 1, flexBasis: MIN_PAIR_WIDTH },
+  figure: { minWidth: '50%' },
+});

@@ -1,125 +1,125 @@
 import type { Revision, Subject } from '@foreword/domain/dossier';
 import type { Question } from '@foreword/domain/market';
+import type { MarketComparison } from './marketComparison';
 
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { callOf, readingRule } from '@foreword/domain/dossier';
 import { formatPrice } from '../../../format/numbers';
 import { formatSide } from '../../../format/question';
 import { useServices } from '../../../services/context';
 import { strings } from '../../../strings';
+import { size, space } from '../../../theme';
 import { FieldError } from '../../../ui/fields';
 import { Card, Column, Divider, Row } from '../../../ui/layout';
-import { Span, Text } from '../../../ui/Text';
-import { useField, wordFault } from '../form/useField';
-import { formatError } from '../wording';
-import { marketBeside } from './marketBeside';
+import { Text } from '../../../ui/Text';
+import { ScrollTarget } from '../form/scrolling';
+import { useField } from '../form/useField';
+import { describeValidationError } from '../form/validationErrors';
+import { CallSummary } from './CallSummary';
+import { getMarketComparison } from './marketComparison';
 import { ReadingSlider } from './ReadingSlider';
 import { ReadingStepper } from './ReadingStepper';
-import { steppedBy } from './scale';
+import { clampReading } from './scale';
+import { ScaleLabels } from './ScaleLabels';
 
-const words = strings.editor.reading;
+const labels = strings.editor.reading;
 
 interface ReadingCardProps {
   subject: Subject;
-  saved: Revision | undefined;
-  market: Question | undefined;
+  savedRevision: Revision | undefined;
+  question: Question | undefined;
 }
 
-export function ReadingCard({ subject, saved, market }: ReadingCardProps) {
+export function ReadingCard({ subject, savedRevision, question }: ReadingCardProps) {
   const { clock, haptics } = useServices();
-  const { value: text, onChange, attach } = useField('reading');
+  const { value: text, onChange, registerInput } = useField('reading');
   const parsed = readingRule.safeParse(text);
-  const fault = wordFault(parsed.error?.issues[0]);
 
-  // While the text is no reading, the slider and steppers stay at the last one that was.
-  const [reading, setReading] = useState(parsed.data ?? saved?.reading ?? 50);
+  // While `text` is invalid, the slider and steppers keep the last valid reading.
+  const [reading, setReading] = useState(parsed.data ?? savedRevision?.reading ?? 50);
   if (parsed.success && parsed.data !== reading) setReading(parsed.data);
 
-  const beside = marketBeside(reading, saved, market, clock.now());
-  const call = callOf(reading);
+  const comparison = getMarketComparison(reading, savedRevision, question, clock.now());
 
-  function step(by: number) {
+  function describeReading(value: number) {
+    const call = callOf(value);
+    return labels.accessibilityValue(value, call ? formatSide(call, subject) : undefined);
+  }
+
+  function stepReading(step: number) {
+    const nextReading = clampReading(reading + step);
     haptics.tick();
-    onChange(String(steppedBy(reading, by)));
+    // A screen reader's focus stays on the button, whose label does not change.
+    AccessibilityInfo.announceForAccessibility(describeReading(nextReading));
+    onChange(String(nextReading));
   }
 
   return (
-    <Card>
-      <Row spread wrap style={styles.top}>
-        <Column gap="xs">
-          <Text role="heading" variant="overline" tone="you">
-            {words.title}
-          </Text>
-          <ReadingStepper ref={attach} text={text} isFaulty={!parsed.success} onChangeText={onChange} onStep={step} />
-        </Column>
-        <Column accessible gap="xs" style={styles.market}>
-          <Text variant="overline" tone="market" align="right">
-            {beside.title}
-          </Text>
-          <Text variant="figure" align="right">
-            {formatPrice(beside.price)}
-          </Text>
-          <Text variant="caption" tone="muted" align="right">
-            {beside.detail}
-          </Text>
-        </Column>
-      </Row>
-
-      <Column>
-        <ReadingSlider
-          reading={reading}
-          spoken={words.spoken(reading, call ? formatSide(call, subject) : undefined)}
-          marketPrice={beside.livePrice ?? beside.price}
-          onChange={(next) => onChange(String(next))}
-        />
-        <Row style={styles.top}>
-          <Text variant="caption" tone="muted" fill>
-            {words.lowEnd(formatSide('no', subject))}
-          </Text>
-          <Text variant="caption" tone="muted" align="center" fill>
-            {words.middle}
-          </Text>
-          <Text variant="caption" tone="muted" align="right" fill>
-            {words.highEnd(formatSide('yes', subject))}
-          </Text>
+    <ScrollTarget name="reading">
+      <Card>
+        <Row spread wrap style={styles.header}>
+          <Column gap="xs">
+            <Text role="heading" variant="overline" tone="you">
+              {labels.title}
+            </Text>
+            <ReadingStepper
+              ref={registerInput}
+              text={text}
+              isInvalid={!parsed.success}
+              onChangeText={onChange}
+              onStep={stepReading}
+            />
+          </Column>
+          <MarketPrice comparison={comparison} />
         </Row>
-      </Column>
 
-      <Divider />
-      {fault ? (
-        <FieldError message={fault} />
-      ) : (
-        <CallLines subject={subject} reading={reading} price={beside.livePrice} />
-      )}
-      {beside.caveat !== undefined && (
-        <Text variant="caption" tone="muted">
-          {beside.caveat}
-        </Text>
-      )}
-    </Card>
+        <Column>
+          <ReadingSlider
+            reading={reading}
+            valueText={describeReading(reading)}
+            savedReading={savedRevision?.reading}
+            marketPrice={comparison.currentPrice ?? comparison.price}
+            onChange={(nextReading) => onChange(String(nextReading))}
+          />
+          <ScaleLabels sideNames={subject.sideNames} />
+        </Column>
+
+        <Divider />
+        <FieldError message={describeValidationError(parsed.error?.issues[0])} />
+        {parsed.success && (
+          <CallSummary
+            subject={subject}
+            reading={reading}
+            savedReading={savedRevision?.reading}
+            comparison={comparison}
+          />
+        )}
+      </Card>
+    </ScrollTarget>
   );
 }
 
-/** What the reading calls, and what it scores either way. */
-function CallLines({ subject, reading, price }: { subject: Subject; reading: number; price: number | null }) {
-  const call = callOf(reading);
+function MarketPrice({ comparison: { title, price, detail } }: { comparison: MarketComparison }) {
   return (
-    <Column gap="xxs">
-      <Text variant="detail" tone="secondary">
-        {call ? words.youCall : words.noCall}
-        {call && <Span tone={call}>{formatSide(call, subject)}</Span>}
-        {words.againstMarket(price === null ? null : reading - price)}
+    <Column accessible style={styles.market}>
+      <Text variant="overline" tone="market" style={styles.marketTitle}>
+        {title}
       </Text>
-      <Text variant="caption" tone="muted">
-        {words.stakes(formatError(reading, 'yes'), formatError(reading, 'no'))}
-      </Text>
+      <Text variant="figure">{formatPrice(price)}</Text>
+      {detail !== undefined && (
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: 'flex-start' },
-  market: { flexGrow: 1, flexBasis: '25%' },
+  header: { alignItems: 'flex-start' },
+  market: { flexGrow: 1, alignItems: 'flex-end' },
+  // The title extends over the stepper instead of wrapping, which would move the slider in the middle of a drag.
+  marketTitle: { marginLeft: -(size.touch + space.lg), marginBottom: space.xs },
 });

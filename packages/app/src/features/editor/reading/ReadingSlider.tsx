@@ -5,18 +5,20 @@ import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } f
 import { useServices } from '../../../services/context';
 import { strings } from '../../../strings';
 import { radius, size, space, themedStyles } from '../../../theme';
-import { NOTCH, passesNotch, readingAt, steppedBy } from './scale';
+import { clampReading, crossesTick, getReadingAtOffset, TICK_INTERVAL } from './scale';
 
-const THUMB = 28;
-const TRACK = 4;
-const MARKER = 5;
-/** How far a finger moves before it is dragging the thumb, or scrolling the page. */
-const SLOP = { across: 4, down: 12 };
+const THUMB_SIZE = 28;
+const TRACK_HEIGHT = 4;
+const MARKER_HALF_WIDTH = 5;
+const SAVED_MARK_SIZE = 10;
+/** The first axis on which a touch moves this far decides between dragging the thumb and scrolling the page. */
+const TOUCH_SLOP = 8;
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** By accessibility action or key name. */
 const STEPS: Record<string, number> = {
-  increment: NOTCH,
-  decrement: -NOTCH,
+  increment: TICK_INTERVAL,
+  decrement: -TICK_INTERVAL,
   ArrowRight: 1,
   ArrowUp: 1,
   ArrowLeft: -1,
@@ -30,39 +32,43 @@ const STEPS: Record<string, number> = {
 interface ReadingSliderProps {
   reading: number;
   /** The reading as a screen reader says it. */
-  spoken: string;
+  valueText: string;
+  savedReading: number | undefined;
   marketPrice: number | null;
   onChange: (reading: number) => void;
 }
 
-export function ReadingSlider({ reading, spoken, marketPrice, onChange }: ReadingSliderProps) {
+export function ReadingSlider({ reading, valueText, savedReading, marketPrice, onChange }: ReadingSliderProps) {
   const styles = useStyles();
   const { haptics } = useServices();
   const [width, setWidth] = useState(0);
-  const [isHeld, setHeld] = useState(false);
+  const [isPressed, setPressed] = useState(false);
 
-  function moveTo(next: number) {
-    if (passesNotch(reading, next)) haptics.tick();
-    onChange(next);
+  function changeReading(nextReading: number) {
+    if (crossesTick(reading, nextReading)) haptics.tick();
+    onChange(nextReading);
   }
-  const follow = ({ x }: { x: number }) => moveTo(readingAt(x - THUMB / 2, width - THUMB));
 
-  function step(name: string): boolean {
-    const by = STEPS[name];
-    if (by) moveTo(steppedBy(reading, by));
-    return by !== undefined;
+  const followTouch = ({ x }: { x: number }) =>
+    changeReading(getReadingAtOffset(x - THUMB_SIZE / 2, width - THUMB_SIZE));
+
+  /** Returns whether `name` has a step. */
+  function applyStep(name: string): boolean {
+    const step = STEPS[name];
+    if (step !== undefined) changeReading(clampReading(reading + step));
+    return step !== undefined;
   }
 
   const pan = usePanGesture({
     runOnJS: true,
-    activeOffsetX: [-SLOP.across, SLOP.across],
-    failOffsetY: [-SLOP.down, SLOP.down],
-    onBegin: () => setHeld(true),
-    onActivate: follow,
-    onUpdate: follow,
-    onFinalize: () => setHeld(false),
+    activeOffsetX: [-TOUCH_SLOP, TOUCH_SLOP],
+    failOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
+    onBegin: () => setPressed(true),
+    onActivate: followTouch,
+    onUpdate: followTouch,
+    onFinalize: () => setPressed(false),
   });
-  const tap = useTapGesture({ runOnJS: true, maxDistance: SLOP.down, onActivate: follow });
+  const tap = useTapGesture({ runOnJS: true, maxDistance: TOUCH_SLOP, onActivate: followTouch });
 
   return (
     <GestureDetector gesture={useCompetingGestures(pan, tap)} touchAction="pan-y">
@@ -74,10 +80,10 @@ export function ReadingSlider({ reading, spoken, marketPrice, onChange }: Readin
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={reading}
-        aria-valuetext={spoken}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-        onKeyDown={(event) => step(event.nativeEvent.key) && event.preventDefault()}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => applyStep(nativeEvent.actionName)}
+        onKeyDown={(event) => applyStep(event.nativeEvent.key) && event.preventDefault()}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.slider}
       >
@@ -85,8 +91,9 @@ export function ReadingSlider({ reading, spoken, marketPrice, onChange }: Readin
           <View style={styles.track} />
           <View style={styles.middle} />
           <View style={[styles.track, styles.filled, { width: `${reading}%` }]} />
+          {savedReading !== undefined && <View style={[styles.savedMark, { left: `${savedReading}%` }]} />}
           {marketPrice !== null && <View style={[styles.marker, { left: `${marketPrice}%` }]} />}
-          <View style={[styles.thumb, isHeld && styles.held, { left: `${reading}%` }]} />
+          <View style={[styles.thumb, isPressed && styles.pressed, { left: `${reading}%` }]} />
         </View>
       </View>
     </GestureDetector>
@@ -94,36 +101,46 @@ export function ReadingSlider({ reading, spoken, marketPrice, onChange }: Readin
 }
 
 const useStyles = themedStyles((colours) => ({
-  slider: { paddingHorizontal: THUMB / 2, marginHorizontal: -space.xs, cursor: 'pointer' },
+  slider: { paddingHorizontal: THUMB_SIZE / 2, marginHorizontal: -space.xs, cursor: 'pointer' },
   lane: { height: size.touch, justifyContent: 'center', pointerEvents: 'none' },
-  track: { height: TRACK, borderRadius: radius.round, backgroundColor: colours.line },
+  track: { height: TRACK_HEIGHT, borderRadius: radius.round, backgroundColor: colours.line },
   filled: { position: 'absolute', backgroundColor: colours.you },
   middle: {
     position: 'absolute',
     left: '50%',
     width: size.hairline,
-    height: 3 * TRACK,
+    height: 3 * TRACK_HEIGHT,
     backgroundColor: colours.muted,
   },
   marker: {
     position: 'absolute',
     top: space.xxs,
-    marginLeft: -MARKER,
-    borderTopWidth: MARKER + 2,
-    borderLeftWidth: MARKER,
-    borderRightWidth: MARKER,
+    marginLeft: -MARKER_HALF_WIDTH,
+    borderTopWidth: MARKER_HALF_WIDTH + 2,
+    borderLeftWidth: MARKER_HALF_WIDTH,
+    borderRightWidth: MARKER_HALF_WIDTH,
     borderColor: 'transparent',
     borderTopColor: colours.market,
   },
+  savedMark: {
+    position: 'absolute',
+    width: SAVED_MARK_SIZE,
+    height: SAVED_MARK_SIZE,
+    marginLeft: -SAVED_MARK_SIZE / 2,
+    borderWidth: space.xxs,
+    borderColor: colours.you,
+    backgroundColor: colours.raised,
+    transform: [{ rotate: '45deg' }],
+  },
   thumb: {
     position: 'absolute',
-    width: THUMB,
-    height: THUMB,
-    marginLeft: -THUMB / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
     borderWidth: space.xxs,
     borderColor: colours.raised,
     borderRadius: radius.round,
     backgroundColor: colours.you,
   },
-  held: { transform: [{ scale: 1.15 }] },
+  pressed: { transform: [{ scale: 1.15 }] },
 }));

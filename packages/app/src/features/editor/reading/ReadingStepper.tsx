@@ -13,20 +13,20 @@ import { Row, useSurfaces } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 
 /** The figure is large already. */
-const MOST_ENLARGEMENT = 1.4;
+const MAX_FONT_SCALE = 1.4;
 const WIDEST_READING = 100;
 
 const words = strings.editor.reading;
 
 interface ReadingStepperProps {
   text: string;
-  isFaulty: boolean;
+  isInvalid: boolean;
   onChangeText: (text: string) => void;
   onStep: (step: number) => void;
   ref: Ref<TextInputInstance>;
 }
 
-export function ReadingStepper({ text, isFaulty, onChangeText, onStep, ref }: ReadingStepperProps) {
+export function ReadingStepper({ text, isInvalid, onChangeText, onStep, ref }: ReadingStepperProps) {
   const styles = useStyles();
   const { control } = useSurfaces();
   const colours = useColours();
@@ -34,9 +34,9 @@ export function ReadingStepper({ text, isFaulty, onChangeText, onStep, ref }: Re
   return (
     <Row>
       <IconButton icon={Minus} label={words.lower} onPress={() => onStep(-1)} style={control} />
-      <View style={[styles.underline, isFocused && styles.focused, isFaulty && styles.faulty]}>
+      <View style={[styles.underline, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {/* Sizes the field, whatever the size of text. */}
-        <Text aria-hidden variant="figureHuge" maxFontSizeMultiplier={MOST_ENLARGEMENT} style={styles.sizer}>
+        <Text aria-hidden variant="figureHuge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.sizer}>
           {WIDEST_READING}
         </Text>
         <TextInput
@@ -50,7 +50,7 @@ export function ReadingStepper({ text, isFaulty, onChangeText, onStep, ref }: Re
           enterKeyHint="done"
           selectTextOnFocus
           cursorColor={colours.you}
-          maxFontSizeMultiplier={MOST_ENLARGEMENT}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -64,7 +64,7 @@ const { fontFamily, fontSize } = typeScale.figureHuge;
 const useStyles = themedStyles((colours) => ({
   underline: { borderBottomWidth: size.hairline, borderColor: colours.muted },
   focused: { borderColor: colours.you },
-  faulty: { borderColor: colours.no },
+  invalid: { borderColor: colours.no },
   sizer: { opacity: 0, paddingHorizontal: space.xxs },
   input: { fontFamily, fontSize, width: '100%', padding: 0, color: colours.you, textAlign: 'center' },
 }));

@@ -1,15 +1,15 @@
 import { clamp } from 'es-toolkit';
 
-/** The slider ticks under the finger, and a screen reader moves it, this many points at a time. */
-export const NOTCH = 5;
+/** The distance in points between haptic ticks, and of one screen reader step. */
+export const TICK_INTERVAL = 5;
 
-export const steppedBy = (reading: number, step: number): number => clamp(reading + step, 0, 100);
+export const clampReading = (reading: number): number => clamp(reading, 0, 100);
 
-/** The reading at `x` along a track. */
-export const readingAt = (x: number, trackWidth: number): number => steppedBy(0, Math.round((x / trackWidth) * 100));
+export const getReadingAtOffset = (offset: number, trackWidth: number): number =>
+  clampReading(Math.round((offset / trackWidth) * 100));
 
-/** Whether a move reaches or crosses a notch. Leaving one does not count. */
-export function passesNotch(from: number, to: number): boolean {
+/** Whether the move reaches or crosses a multiple of `TICK_INTERVAL`. Leaving one does not count. */
+export function crossesTick(from: number, to: number): boolean {
   const round = to > from ? Math.floor : Math.ceil;
-  return round(from / NOTCH) !== round(to / NOTCH);
+  return round(from / TICK_INTERVAL) !== round(to / TICK_INTERVAL);
 }
