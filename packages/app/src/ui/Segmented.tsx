@@ -7,7 +7,11 @@ import { useSurfaces } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+interface SegmentedProps<Value> extends ChoiceProps<Value> {
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
+}
+
+export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[useSurfaces().control, styles.group]}>
@@ -17,6 +21,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
           <Touchable
             key={option.label}
             role="radio"
+            aria-label={option.accessibilityLabel}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}

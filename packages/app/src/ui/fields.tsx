@@ -16,11 +16,14 @@ import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  const styles = useStyles();
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Row gap="xs" role="alert">
-      <Icon glyph={CircleAlert} size="sm" tone="no" />
+    <Row gap="xs" role="alert" style={styles.error}>
+      <Row style={styles.errorIcon}>
+        <Icon glyph={CircleAlert} size="sm" tone="no" />
+      </Row>
       <Text variant="detail" tone="no" fill>
         {message}
       </Text>
@@ -45,6 +48,7 @@ export function TextField({ label, error, isProse, style, onFocus, onBlur, ...pr
     <Column gap="xs">
       <TextInput
         aria-label={label}
+        accessibilityHint={error}
         placeholderTextColor={colours.muted}
         cursorColor={colours.you}
         maxFontSizeMultiplier={2}
@@ -61,7 +65,7 @@ export function TextField({ label, error, isProse, style, onFocus, onBlur, ...pr
           styles.input,
           isProse && styles.prose,
           isFocused && styles.focused,
-          error !== undefined && styles.faulty,
+          error !== undefined && styles.invalid,
           style,
         ]}
         {...props}
@@ -110,7 +114,9 @@ const useStyles = themedStyles((colours) => ({
   input: { ...oneLine, color: colours.text, paddingHorizontal: space.md, paddingVertical: space.sm },
   prose: { ...typeScale.prose, textAlignVertical: 'top' },
   focused: { borderColor: colours.you },
-  faulty: { borderColor: colours.no },
+  invalid: { borderColor: colours.no },
+  error: { alignItems: 'flex-start' },
+  errorIcon: { height: typeScale.detail.lineHeight },
   search: { paddingLeft: space.md },
   searchInput: { ...oneLine, color: colours.text, flex: 1, minWidth: 0, minHeight: size.touch, padding: 0 },
 }));

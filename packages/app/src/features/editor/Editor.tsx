@@ -13,6 +13,7 @@ import { FreshnessBanner } from '../../market/parts/states';
 import { strings } from '../../strings';
 import { Callout } from '../../ui/Callout';
 import { Screen } from '../../ui/Screen';
+import { PriceHistory } from '../priceHistory/PriceHistory';
 import { CitationsField } from './citations/CitationsField';
 import { DraftBanner } from './DraftBanner';
 import { EditorFooter } from './EditorFooter';
@@ -80,6 +81,7 @@ export function Editor({ subject, dossier, market, onDraftDiscarded }: EditorPro
             <>
               <LateChanges saved={baseEntry} />
               <Verdict dossier={dossier} />
+              <PriceHistory questionId={subject.id} />
               <LockedForecast dossier={dossier} lockedAt={dossier.counterpointLockedAt} />
               <Readings dossier={dossier} />
               <ThesisField hint={strings.editor.thesis.afterLock} />
