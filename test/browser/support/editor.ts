@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { QUESTIONS } from '../../../dev/market/samples';
+import { seedDossiers } from '../../../dev/record/seedBrowser';
+import { buildDossier } from './dossiers';
 import { openTab, tap } from './steps';
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -78,6 +81,21 @@ export async function openListedDossier(page, { title = FED, shelf = 'Open' } = 
   await page.getByRole('radio', { name: shelf }).click();
   await tap(page, title);
 }
+
+/** Stores an open dossier with a reading of 70, saved a day ago. Launch the app afterwards. */
+export async function seedDossier(page, standIn, { questionId = QUESTIONS.fedCut, tags = [], ...content } = {}) {
+  const dossier = await buildDossier(standIn, questionId, { thesis: THESIS, counterpoint: COUNTERPOINT, ...content });
+  await seedDossiers(page, { dossiers: [dossier], tags });
+}
+
+/** Stores a dossier as `seedDossier` does, launches the app and opens its editor. */
+export async function openSavedDossier(page, standIn, content = {}) {
+  await seedDossier(page, standIn, content);
+  await openListedDossier(page, { title: /Conviction \d/ });
+  await expect(field(page, 'Thesis')).toBeAttached();
+}
+
+export const getAlert = (page, text) => page.getByRole('alert').filter({ hasText: text });
 
 const readDatabase = (page, name, store) =>
   page.evaluate(

@@ -9,4 +9,11 @@ export async function pressInPanel(page, name, expectedStatus) {
   await drawer.getByRole('button', { name: 'Hide the panel' }).click();
 }
 
+/** Sets one of the panel's phone switches, such as "Go offline" or "Fill the disk". */
+export async function setPanelSwitch(page, name, isOn) {
+  await page.getByRole('button', { name: 'Developer panel' }).click();
+  await page.getByRole('switch', { name }).setChecked(isOn);
+  await page.getByRole('button', { name: 'Hide the panel' }).click();
+}
+
 export const loadSampleTrackRecord = (page) => pressInPanel(page, 'Load a sample track record', /^Added \d+ dossiers/);
