@@ -14,12 +14,12 @@ export function readAnswer<Name extends CallName>(name: Name, body: unknown): Ca
   if (!error) return data as CallAnswer<Name>;
   if (name === 'depth' || !isPlainObject(body)) throw error;
 
-  const faults = new Set(error.issues.map(({ path }) => path.slice(0, 2).join()));
-  const readable = mapValues(body as Record<string, unknown>, (value, field) => {
-    const records = Array.isArray(value) ? value.filter((_, index) => !faults.has([field, index].join())) : [];
-    return records.length > 0 ? records : value;
-  });
-  return answer.parse(readable) as CallAnswer<Name>;
+  const invalidPaths = new Set(error.issues.map(({ path }) => path.slice(0, 2).join()));
+  const filtered = mapValues(body as Record<string, unknown>, (value, field): unknown =>
+    Array.isArray(value) ? value.filter((_, index) => !invalidPaths.has([field, index].join())) : value,
+  );
+  if (!Object.values(filtered).some((value) => Array.isArray(value) && value.length > 0)) throw error;
+  return answer.parse(filtered) as CallAnswer<Name>;
 }
 
 const ofEvents = ({ items }: CallAnswer<'events'>) => items.flatMap((event) => event.topOutcomes);

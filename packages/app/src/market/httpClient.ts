@@ -11,21 +11,21 @@ import { readAnswer } from './answers';
 /** Android's requests never time out by themselves. */
 const TIMEOUT = 15 * SECOND;
 
-function pathOf(name: CallName, { id = '', ...query }: Record<string, string | undefined>): string {
+function buildPath(name: CallName, { id = '', ...query }: Record<string, string | undefined>): string {
   const given = Object.entries(query).filter((entry): entry is [string, string] => entry[1] !== undefined);
   const path = API[name].path.replace(':id', encodeURIComponent(id));
   return given.length > 0 ? `${path}?${new URLSearchParams(given).toString()}` : path;
 }
 
-function errorFor(status: number, body: unknown): MarketError {
+function toMarketError(status: number, body: unknown): MarketError {
   // A proxy's or a hotel's own 404 page says nothing about the question.
   if (status === 404 && apiErrorSchema.safeParse(body).success) return new MarketError('notFound');
   return new MarketError(status === 429 || status >= 500 ? 'busy' : 'refused');
 }
 
-async function download(url: string) {
+async function download(url: string, timeout: number) {
   try {
-    const response = await fetch(url, { signal: AbortSignal.timeout(TIMEOUT), credentials: 'omit' });
+    const response = await fetch(url, { signal: AbortSignal.timeout(timeout), credentials: 'omit' });
     return { response, text: await response.text() };
   } catch (cause) {
     throw new MarketError('unreachable', { cause });
@@ -33,11 +33,11 @@ async function download(url: string) {
 }
 
 export const connectOverHttp =
-  (address: string): MarketClient =>
+  (address: string, timeout = TIMEOUT): MarketClient =>
   async (name, input) => {
-    const { response, text } = await download(address + pathOf(name, input));
+    const { response, text } = await download(address + buildPath(name, input), timeout);
     const [, body] = attempt((): unknown => JSON.parse(text));
-    if (!response.ok) throw errorFor(response.status, body);
+    if (!response.ok) throw toMarketError(response.status, body);
     try {
       return readAnswer(name, body);
     } catch (cause) {

@@ -35,11 +35,11 @@ export function createMarketService(
     },
   });
 
-  function mustKeep(diskKey: string) {
+  function isPinned(diskKey: string) {
     const questionId = questionIdOf(diskKey);
-    return questionId !== undefined && hasDossier(questionId);
+    return questionId !== undefined && (hasDossier(questionId) ?? true);
   }
-  const disk = createDisk({ storage: storage.marketCache, files, clock, mustKeep });
+  const disk = createDisk({ storage: storage.marketCache, files, clock, isPinned });
   const questions = createQuestionEntries(queryClient, disk);
 
   const $isOnline = atom(true);
@@ -97,7 +97,7 @@ export function createMarketService(
       return refreshQueries(queryClient);
     },
 
-    cacheSize: () => disk.size(),
+    cacheSize: () => disk.getSize(),
     async clearCache() {
       await disk.clear();
       // This also reruns the settlement check, which brings back the prices beside open dossiers.

@@ -1,21 +1,22 @@
 import type { Clock } from '@foreword/domain/time';
 import type { Files } from '../../ports/files';
 import type { KeyValueStore } from '../../ports/storage';
-import type { Stamp } from './rows';
+import type { Metadata } from './rows';
 
-import { chunk, noop, sortBy, sumBy } from 'es-toolkit';
+import { chunk, noop, orderBy, sumBy } from 'es-toolkit';
 import { limitAsync } from 'es-toolkit/promise';
 
 import { MAX_KEYS_PER_CALL } from '../../ports/storage';
-import { partKey, partKeys, readStamp, splitIntoParts, STAMP_PREFIX, stampKey } from './rows';
+import { getMetadataKey, getPartKey, getPartKeys, METADATA_PREFIX, parseMetadata, splitIntoParts } from './rows';
 
-/** In characters, which are near enough bytes. Entries that must be kept are not counted. */
+/** In characters, which approximate bytes. Pinned entries are not counted. */
 export const CACHE_CAP = 20_000_000;
-/** With less free space than this the cache gives way, so that a dossier and its clippings still fit. */
-export const ROOM_FOR_DOSSIERS = 100_000_000;
+/** With less free space the cache holds only pinned entries, so that a dossier and its clippings still fit. */
+export const MIN_FREE_BYTES = 100_000_000;
 
-/** Pruning leaves this much room, and runs again once the cache has grown by as much. */
-const SLACK = CACHE_CAP / 10;
+/** Eviction frees this much below the cap, and runs again once the cache has grown by as much. */
+const HEADROOM = CACHE_CAP / 10;
+/** The characters added since the last eviction. */
 const GROWTH_KEY = 'growth';
 const ENTRIES_PER_BATCH = MAX_KEYS_PER_CALL / 4;
 
@@ -25,119 +26,117 @@ interface Entry {
   version: string;
 }
 
-interface DiskParts {
+interface DiskOptions {
   storage: KeyValueStore;
   files: Pick<Files, 'freeBytes'>;
   clock: Clock;
-  /** Undefined until that is known, and until then nothing is dropped. */
-  mustKeep: (key: string) => boolean | undefined;
+  isPinned: (key: string) => boolean;
 }
 
-/** Texts on the device, least recently used dropped first. A failed read is a miss, and a failed write is let go. */
-export function createDisk({ storage, files, clock, mustKeep }: DiskParts) {
-  const unwritten = new Map<string, Entry>();
-  const used = new Set<string>();
-  const inTurn = limitAsync((work: () => Promise<void>) => work(), 1);
+/** A persistent LRU cache of texts with batched writes. A failed read is a miss, and a failed write is ignored. */
+export function createDisk({ storage, files, clock, isPinned }: DiskOptions) {
+  /** A key with no entry only has its `usedAt` updated. */
+  let pendingUpdates = new Map<string, Entry | undefined>();
+  let flushingUpdates: typeof pendingUpdates | undefined;
+  const enqueue = limitAsync((task: () => Promise<void>) => task(), 1);
+  const waitForWrites = () => enqueue(() => Promise.resolve());
 
-  async function readLedger() {
-    const ledger: (Stamp & { key: string })[] = [];
-    const stampKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(STAMP_PREFIX));
-    for (const keys of chunk(stampKeys, MAX_KEYS_PER_CALL)) {
+  async function readAllMetadata() {
+    const allMetadata: (Metadata & { key: string })[] = [];
+    const metadataKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(METADATA_PREFIX));
+    for (const keys of chunk(metadataKeys, MAX_KEYS_PER_CALL)) {
       for (const [key, text] of Object.entries(await storage.getMany(keys))) {
-        const stamp = readStamp(text);
-        if (stamp) ledger.push({ ...stamp, key: key.slice(STAMP_PREFIX.length) });
+        const metadata = parseMetadata(text);
+        if (metadata) allMetadata.push({ ...metadata, key: key.slice(METADATA_PREFIX.length) });
       }
     }
-    return ledger;
+    return allMetadata;
   }
 
   async function removeRows(keys: string[]) {
-    for (const some of chunk(keys, MAX_KEYS_PER_CALL)) await storage.removeMany(some);
+    for (const batch of chunk(keys, MAX_KEYS_PER_CALL)) await storage.removeMany(batch);
   }
 
-  async function pruneTo(room: number) {
-    const ledger = await readLedger();
-    if (ledger.some(({ key }) => mustKeep(key) === undefined)) return;
-    const dropped: string[] = [];
-    for (const { key, size, parts } of sortBy(ledger, ['usedAt']).reverse()) {
-      if (mustKeep(key)) continue;
-      room -= size;
-      if (room < 0) dropped.push(...partKeys(key, parts), stampKey(key));
+  async function evictEntries(maxSize: number) {
+    const evictedRows: string[] = [];
+    let totalSize = 0;
+    for (const { key, size, partCount } of orderBy(await readAllMetadata(), ['usedAt'], ['desc'])) {
+      if (isPinned(key)) continue;
+      totalSize += size;
+      if (totalSize > maxSize) evictedRows.push(...getPartKeys(key, partCount), getMetadataKey(key));
     }
-    await removeRows([...dropped, GROWTH_KEY]);
+    await removeRows([...evictedRows, GROWTH_KEY]);
   }
 
-  async function writeBatch(keys: string[], entries: Map<string, Entry>) {
-    const stored = await storage.getMany([GROWTH_KEY, ...keys.map(stampKey)]);
+  async function writeBatch(updates: [string, Entry | undefined][]) {
+    const storedRows = await storage.getMany([GROWTH_KEY, ...updates.map(([key]) => getMetadataKey(key))]);
     const rows: Record<string, string> = {};
-    const spareParts: string[] = [];
-    let growth = Number(stored[GROWTH_KEY]) || 0;
+    const obsoleteRows: string[] = [];
+    let growth = Number(storedRows[GROWTH_KEY]) || 0;
 
-    for (const key of keys) {
-      let stamp: Omit<Stamp, 'usedAt'> | null = readStamp(stored[stampKey(key)]);
-      const entry = entries.get(key);
-      if (entry && entry.version >= (stamp?.version ?? '')) {
+    for (const [key, entry] of updates) {
+      let metadata: Omit<Metadata, 'usedAt'> | null = parseMetadata(storedRows[getMetadataKey(key)]);
+      if (entry && entry.version >= (metadata?.version ?? '')) {
         const parts = splitIntoParts(entry.text);
-        parts.forEach((part, index) => (rows[partKey(key, index)] = part));
-        spareParts.push(...partKeys(key, stamp?.parts ?? 0).slice(parts.length));
-        growth += entry.text.length - (stamp?.size ?? 0);
-        stamp = { size: entry.text.length, parts: parts.length, version: entry.version };
+        parts.forEach((part, index) => (rows[getPartKey(key, index)] = part));
+        obsoleteRows.push(...getPartKeys(key, metadata?.partCount ?? 0).slice(parts.length));
+        growth += entry.text.length - (metadata?.size ?? 0);
+        metadata = { size: entry.text.length, partCount: parts.length, version: entry.version };
       }
-      if (stamp) rows[stampKey(key)] = JSON.stringify({ ...stamp, usedAt: clock.now() });
+      if (metadata) rows[getMetadataKey(key)] = JSON.stringify({ ...metadata, usedAt: clock.now() });
     }
 
     await storage.setMany({ ...rows, [GROWTH_KEY]: String(growth) });
-    await removeRows(spareParts);
-    if (growth > SLACK) await pruneTo(CACHE_CAP - SLACK);
+    await removeRows(obsoleteRows);
+    if (growth > HEADROOM) await evictEntries(CACHE_CAP - HEADROOM);
   }
 
-  async function flush() {
-    if (used.size === 0) return;
-    const keys = [...used];
-    const entries = new Map(unwritten);
-    used.clear();
+  async function flushUpdates() {
+    flushingUpdates = pendingUpdates;
+    pendingUpdates = new Map();
     try {
-      if (entries.size > 0 && (await files.freeBytes()) < ROOM_FOR_DOSSIERS) return await pruneTo(0);
-      for (const some of chunk(keys, ENTRIES_PER_BATCH)) await writeBatch(some, entries);
+      let updates = [...flushingUpdates];
+      if (updates.some(([, entry]) => entry) && (await files.freeBytes()) < MIN_FREE_BYTES) {
+        await evictEntries(0);
+        updates = updates.filter(([key]) => isPinned(key));
+      }
+      for (const batch of chunk(updates, ENTRIES_PER_BATCH)) await writeBatch(batch);
     } finally {
-      for (const [key, entry] of entries) if (unwritten.get(key) === entry) unwritten.delete(key);
+      flushingUpdates = undefined;
     }
   }
 
-  function markUsed(key: string) {
-    if (used.size === 0) inTurn(flush).catch(noop);
-    used.add(key);
+  function scheduleUpdate(key: string, entry = pendingUpdates.get(key)) {
+    if (pendingUpdates.size === 0) enqueue(flushUpdates).catch(noop);
+    pendingUpdates.set(key, entry);
   }
 
-  async function readStored(key: string, parts = 1): Promise<string | undefined> {
-    const keys = partKeys(key, parts);
-    const rows = await storage.getMany([stampKey(key), ...keys]);
-    const stamp = readStamp(rows[stampKey(key)]);
-    if (!stamp) return undefined;
-    if (stamp.parts !== parts) return readStored(key, stamp.parts);
-    markUsed(key);
-    return keys.map((part) => rows[part]).join('');
+  async function readEntry(key: string, partCount = 1): Promise<string | undefined> {
+    const partKeys = getPartKeys(key, partCount);
+    const rows = await storage.getMany([getMetadataKey(key), ...partKeys]);
+    const metadata = parseMetadata(rows[getMetadataKey(key)]);
+    if (!metadata) return undefined;
+    if (metadata.partCount !== partCount) return readEntry(key, metadata.partCount);
+    scheduleUpdate(key);
+    return partKeys.map((partKey) => rows[partKey]).join('');
   }
 
   return {
-    read: async (key: string) => unwritten.get(key)?.text ?? (await readStored(key).catch(() => undefined)),
+    read: async (key: string) => {
+      if (pendingUpdates.get(key) || flushingUpdates?.get(key)) await waitForWrites();
+      return readEntry(key).catch(() => undefined);
+    },
 
     write(key: string, text: string, version = '') {
-      if (version >= (unwritten.get(key)?.version ?? '')) unwritten.set(key, { text, version });
-      markUsed(key);
+      if (version >= (pendingUpdates.get(key)?.version ?? '')) scheduleUpdate(key, { text, version });
     },
 
-    /** Waits for what is still being written. */
-    async size() {
-      await inTurn(() => Promise.resolve());
-      return sumBy(await readLedger(), ({ size }) => size);
+    async getSize() {
+      await waitForWrites();
+      return sumBy(await readAllMetadata(), ({ size }) => size);
     },
 
-    clear() {
-      unwritten.clear();
-      used.clear();
-      return inTurn(async () => removeRows(await storage.getAllKeys()));
-    },
+    clear: () => enqueue(async () => removeRows(await storage.getAllKeys())),
   };
 }
 

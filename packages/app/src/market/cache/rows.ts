@@ -3,18 +3,18 @@ import { z } from 'zod';
 
 import { MAX_VALUE_LENGTH } from '../../ports/storage';
 
-/** A small row beside each entry, so that the cache can be weighed and pruned without reading what it holds. */
-const stampSchema = z.object({ usedAt: z.number(), size: z.number(), parts: z.int(), version: z.string() });
-export type Stamp = z.infer<typeof stampSchema>;
+/** A small row beside each entry, so that the cache can be sized and evicted without reading its contents. */
+const metadataSchema = z.object({ usedAt: z.number(), size: z.number(), partCount: z.int(), version: z.string() });
+export type Metadata = z.infer<typeof metadataSchema>;
 
-export const STAMP_PREFIX = 'stamp:';
+export const METADATA_PREFIX = 'metadata:';
 
-export const stampKey = (key: string) => STAMP_PREFIX + key;
-export const partKey = (key: string, index: number) => `${index}:${key}`;
-export const partKeys = (key: string, count: number) => range(count).map((index) => partKey(key, index));
+export const getMetadataKey = (key: string) => METADATA_PREFIX + key;
+export const getPartKey = (key: string, index: number) => `${index}:${key}`;
+export const getPartKeys = (key: string, count: number) => range(count).map((index) => getPartKey(key, index));
 
-export const readStamp = (text: string | null | undefined): Stamp | null =>
-  text ? attempt(() => stampSchema.parse(JSON.parse(text)))[1] : null;
+export const parseMetadata = (text: string | null | undefined): Metadata | null =>
+  text ? attempt(() => metadataSchema.parse(JSON.parse(text)))[1] : null;
 
 /** An event with hundreds of outcomes outgrows one row. No cut falls inside a surrogate pair. */
 export function splitIntoParts(text: string): string[] {
