@@ -1,7 +1,7 @@
 import type { Ports } from '../ports';
 
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 
 import { startDossiers } from '../dossiers/start';
 import { clearScratch } from '../dossiers/storage/scratch';
@@ -28,17 +28,17 @@ export function createServices(ports: Ports) {
     dates: createDateFormats(clock),
     navigation: createNavigationContainerRef(),
 
-    /** What the first screen needs. */
-    start: () => {
+    /** What the first screen needs. Android mounts `App` again whenever it recreates the activity. */
+    start: once(() => {
       startMarket(market);
       void preferences.load();
-    },
+    }),
 
     /** What can wait until it is on the screen. */
-    startAfterFirstPaint: () => {
+    startAfterFirstPaint: once(() => {
       startDossiers(dossiers, market);
       clearScratch(files).catch(noop);
-    },
+    }),
   };
 }
 
