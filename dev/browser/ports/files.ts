@@ -13,7 +13,10 @@ export async function readBlob({ folder, name }: FileRef): Promise<Blob> {
   return blob;
 }
 
-export const writeBlob = ({ folder, name }: FileRef, blob: Blob) => writeToDisk(() => set(name, blob, folders[folder]));
+const writeBlob = ({ folder, name }: FileRef, blob: Blob) => writeToDisk(() => set(name, blob, folders[folder]));
+
+export const readBytes = async (file: FileRef) => new Uint8Array(await (await readBlob(file)).arrayBuffer());
+export const writeBytes = (file: FileRef, bytes: Uint8Array<ArrayBuffer>) => writeBlob(file, new Blob([bytes]));
 
 export async function writeScratch(blob: Blob): Promise<FileRef> {
   const file: FileRef = { folder: 'scratch', name: crypto.randomUUID() };
@@ -24,8 +27,7 @@ export async function writeScratch(blob: Blob): Promise<FileRef> {
 export const files: Files = {
   list: async (folder) => (await entries<string, Blob>(folders[folder])).map(([name, { size }]) => ({ name, size })),
   // A phone leaves a byte-order mark in the text, where `Blob.text` would drop it.
-  readText: async (file) =>
-    new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(await (await readBlob(file)).arrayBuffer()),
+  readText: async (file) => new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(await readBytes(file)),
   appendText: async (file, text) =>
     writeBlob(file, new Blob([(await get<Blob>(file.name, folders[file.folder])) ?? '', text])),
   async move(from, to) {

@@ -4,11 +4,11 @@ import { ScrollView, View } from 'react-native';
 import { noop } from 'es-toolkit';
 
 import { showToast } from '../../../packages/app/src/ui/Toast';
-import { archive } from './archive';
+import { createZipArchive } from '../../record/zipArchive';
 import { camera } from './camera';
 import { cropper } from './cropper';
 import { datePicker } from './datePicker';
-import { files } from './files';
+import { files, readBytes, writeBytes } from './files';
 import { connectivity, marketServer } from './network';
 import { openDatabase } from './storage';
 import { filePicker, photoLibrary, shareSheet } from './transfer';
@@ -18,7 +18,7 @@ export const browserPorts: Ports = {
   marketServer,
   storage: { dossiers: openDatabase('dossiers'), marketCache: openDatabase('market-cache') },
   files,
-  archive,
+  archive: createZipArchive({ readBytes, writeBytes }),
   shareSheet,
   filePicker,
   camera,

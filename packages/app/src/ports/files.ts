@@ -9,7 +9,7 @@ export interface FileRef {
 
 export interface Files {
   list: (folder: Folder) => Promise<{ name: string; size: number }[]>;
-  /** UTF-8, with any byte-order mark left in. */
+  /** Keeps any byte-order mark. Rejects with a TypeError if the file is not UTF-8. */
   readText: (file: FileRef) => Promise<string>;
   /** Creates the file if need be, so that a long text can be written a piece at a time. */
   appendText: (file: FileRef, text: string) => Promise<void>;
@@ -32,7 +32,7 @@ export interface Archive {
   list: (archive: FileRef) => Promise<{ path: string; size: number }[]>;
   /**
    * The caller names every destination, so an entry's own path never decides where it ends up.
-   * No destination gets more than the entry's listed size.
+   * No destination gets more than the entry's listed size. Rejects if an entry is missing or fails its checksum.
    */
   unpack: (archive: FileRef, entries: { path: string; to: FileRef }[], onProgress: OnProgress) => Promise<void>;
 }
