@@ -1,29 +1,23 @@
-import type { TurboModule } from 'react-native';
 import type { MarketServer } from '../ports/market';
 
-import { TurboModuleRegistry } from 'react-native';
 import { trimEnd } from 'es-toolkit';
 
 import { connectOverHttp } from '../market/httpClient';
 import { MarketError } from '../ports/market';
 
-/** Babel puts the value here as the app is built. */
-declare const process: { env: { FOREWORD_SERVER_URL?: string } };
-
-interface SourceCode extends TurboModule {
-  getConstants: () => { scriptURL: string };
+export interface BuildSettings {
+  isDebug: boolean;
+  /** FOREWORD_SERVER_URL. Only a debug build can lack it. */
+  serverUrl: string | undefined;
+  /** Where the JavaScript bundle was loaded from, which in a debug build is Metro. */
+  bundleUrl: string;
 }
 
-/** Metro passes /api on to the development server. Only a debug build can lack an address of its own. */
-function throughMetro(): string {
-  const { scriptURL } = TurboModuleRegistry.getEnforcing<SourceCode>('SourceCode').getConstants();
-  return `${new URL(scriptURL).origin}/api`;
-}
+const rejectInsecureCall = () => Promise.reject(new MarketError('insecure'));
 
-const refuse = () => Promise.reject(new MarketError('refused'));
-
-export const marketServer: MarketServer = {
-  defaultAddress: trimEnd(process.env.FOREWORD_SERVER_URL || throughMetro(), '/'),
-  // iOS by itself would let a release speak plain http on the local network.
-  connect: (address) => (__DEV__ || address.startsWith('https:') ? connectOverHttp(address) : refuse),
-};
+export const createMarketServer = ({ isDebug, serverUrl, bundleUrl }: BuildSettings): MarketServer => ({
+  // metro.config.cjs proxies /api to the development server.
+  defaultAddress: serverUrl ? trimEnd(serverUrl, '/') : `${new URL(bundleUrl).origin}/api`,
+  // iOS itself would allow a release to use http on the local network.
+  connect: (address) => (isDebug || address.startsWith('https:') ? connectOverHttp(address) : rejectInsecureCall),
+});

@@ -2,6 +2,7 @@ import type { Ports } from '../ports';
 
 import { Appearance, AppState, Image, Linking, Platform } from 'react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import { keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
 import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
@@ -14,20 +15,22 @@ import Share from 'react-native-share';
 import { VisionCamera } from 'react-native-vision-camera';
 import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 
+import { buildSettings } from './buildSettings';
 import { createClock } from './clock';
 import { createConnectivity } from './connectivity';
+import { createAndroidDatePrompt, createDatePicker } from './datePicker';
 import { createArchive } from './disk/archive';
 import { openDisk } from './disk/disk';
 import { createFilePicker } from './disk/filePicker';
 import { createFiles } from './disk/files';
 import { createShareSheet } from './disk/shareSheet';
 import { createStorage } from './disk/storage';
-import { marketServer } from './marketServer';
+import { createMarketServer } from './marketServer';
 import { createCameraAccess } from './photos/cameraAccess';
 import { createCropper } from './photos/cropper';
 import { createJpegEncoder } from './photos/jpeg';
 import { createPhotoLibrary } from './photos/photoLibrary';
-import { datePicker } from './views/datePicker';
+import { presentCalendarSheet } from './views/CalendarSheet';
 import { keyboard } from './views/keyboard';
 import { Viewfinder } from './views/Viewfinder';
 import { WebPage } from './views/WebPage';
@@ -42,7 +45,7 @@ const HAPTICS = {
 } as const;
 
 export const nativePorts: Ports = {
-  marketServer,
+  marketServer: createMarketServer(buildSettings),
   storage: {
     dossiers: createStorage(createAsyncStorage('dossiers'), disk),
     marketCache: createStorage(createAsyncStorage('market-cache'), disk),
@@ -52,7 +55,7 @@ export const nativePorts: Ports = {
   shareSheet: createShareSheet(Share, disk),
   filePicker: createFilePicker({ pick, keepLocalCopy, saveDocuments }, disk),
   camera: { requestAccess: createCameraAccess(() => VisionCamera), Viewfinder },
-  photoLibrary: createPhotoLibrary(launchImageLibrary, os),
+  photoLibrary: createPhotoLibrary(launchImageLibrary, disk),
   cropper: createCropper(
     {
       cropPicker,
@@ -61,7 +64,9 @@ export const nativePorts: Ports = {
     },
     disk,
   ),
-  datePicker,
+  datePicker: createDatePicker(
+    os === 'ios' ? presentCalendarSheet : createAndroidDatePrompt(DateTimePickerAndroid.open),
+  ),
   inAppBrowser: { Page: WebPage },
   systemSettings: {
     open: () => void Linking.openSettings(),

@@ -11,8 +11,11 @@ export interface MarketServer {
 
 export class MarketError extends Error {
   constructor(
-    /** `unreachable` is no answer in time; `busy` is 429 or 5xx; `refused` is any other 4xx but 404. */
-    readonly kind: 'unreachable' | 'busy' | 'notFound' | 'refused' | 'unreadable',
+    /**
+     * `unreachable` is no answer in time; `busy` is 429 or 5xx; `refused` is any other 4xx but 404;
+     * `insecure` is an http address in a release build.
+     */
+    readonly kind: 'unreachable' | 'busy' | 'notFound' | 'refused' | 'unreadable' | 'insecure',
     options?: ErrorOptions,
   ) {
     super(`Market data: ${kind}`, options);

@@ -1,23 +1,17 @@
-import type { DatePicker } from '../../ports/device';
+import type { DateOptions, PromptForDate } from '../datePicker';
 
 import { use, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { StyleSheet } from 'react-native';
+import DateTimePicker from '@react-native-community/datetimepicker';
 
-import { startOfCalendarDate, toCalendarDate } from '@foreword/domain/time';
 import { strings } from '../../strings';
 import { SchemeContext, useColours } from '../../theme';
 import { Button } from '../../ui/Button';
 import { present } from '../../ui/sheets/present';
 import { Sheet } from '../../ui/sheets/Sheet';
 
-interface Days {
-  value: Date;
-  minimumDate: Date;
-}
-
 /** iOS has a calendar but no dialog. Turning its year wheel changes the date, so a change cannot close the sheet. */
-function CalendarSheet({ value, minimumDate, onDone }: Days & { onDone: (day: Date) => void }) {
+function CalendarSheet({ value, minimumDate, onDone }: DateOptions & { onDone: (day: Date) => void }) {
   const [day, setDay] = useState(value);
   return (
     <Sheet
@@ -38,28 +32,7 @@ function CalendarSheet({ value, minimumDate, onDone }: Days & { onDone: (day: Da
   );
 }
 
-const askInSheet = (days: Days) => present<Date>((close) => <CalendarSheet {...days} onDone={close} />);
-
-const askInDialog = (days: Days) =>
-  new Promise<Date | undefined>((resolve, reject) =>
-    DateTimePickerAndroid.open({
-      ...days,
-      mode: 'date',
-      onValueChange: (_event, chosen) => resolve(chosen),
-      onDismiss: () => resolve(undefined),
-      onError: reject,
-    }),
-  );
-
-export const datePicker: DatePicker = {
-  async pick({ value, earliest }) {
-    const ask = Platform.OS === 'ios' ? askInSheet : askInDialog;
-    const chosen = await ask({
-      value: startOfCalendarDate(value < earliest ? earliest : value),
-      minimumDate: startOfCalendarDate(earliest),
-    });
-    return chosen && toCalendarDate(chosen);
-  },
-};
+export const presentCalendarSheet: PromptForDate = (options) =>
+  present<Date>((close) => <CalendarSheet {...options} onDone={close} />);
 
 const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

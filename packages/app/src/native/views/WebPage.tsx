@@ -3,18 +3,17 @@ import type { WebPageProps } from '../../ports/device';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-/** Whatever is not on the list is handed to another app without our being asked. */
-const EVERY_ORIGIN = ['*'];
+import { isWebAddress, upgradeToHttps } from './webAddresses';
 
-const isWebPage = ({ url }: { url: string }) => /^https?:\/\//i.test(url);
+/** The library opens any other origin in another app, without calling onShouldStartLoadWithRequest. */
+const EVERY_ORIGIN = ['*'];
 
 export function WebPage({ url, onProgress, onNavigate, onError }: WebPageProps) {
   return (
     <WebView
-      // A release refuses plain http, and most pages cited that way also answer on https.
-      source={{ uri: url.replace(/^http:/i, 'https:') }}
+      source={{ uri: upgradeToHttps(url) }}
       originWhitelist={EVERY_ORIGIN}
-      onShouldStartLoadWithRequest={isWebPage}
+      onShouldStartLoadWithRequest={(request) => isWebAddress(request.url)}
       incognito
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
@@ -22,9 +21,9 @@ export function WebPage({ url, onProgress, onNavigate, onError }: WebPageProps) 
       javaScriptEnabled={Platform.OS === 'ios'}
       mediaCapturePermissionGrantType="deny"
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
-      onNavigationStateChange={(page) => isWebPage(page) && onNavigate(page.url)}
+      onNavigationStateChange={(page) => isWebAddress(page.url) && onNavigate(page.url)}
       onError={(event) => {
-        // Holds back the library's own error page.
+        // Suppresses the library's own error page.
         event.preventDefault();
         onError();
       }}
