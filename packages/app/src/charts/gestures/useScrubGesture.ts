@@ -1,7 +1,13 @@
 import type { SharedValue } from 'react-native-reanimated';
 import type { Point } from '../geometry/frame';
 
-import { useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import {
+  GestureStateManager,
+  PointerType,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '../../services/context';
@@ -58,6 +64,11 @@ export function useScrubGesture({ selection, hitTest, onSelectionChange, isDense
   });
   const longPressDrag = usePanGesture({
     activateAfterLongPress: LONG_PRESS_MS,
+    // A mouse or trackpad scrolls without dragging, so its drag needs no long press.
+    onTouchesMove: ({ pointerType, handlerTag }) => {
+      'worklet';
+      if (pointerType === PointerType.MOUSE) GestureStateManager.activate(handlerTag);
+    },
     onActivate: handleDrag,
     onUpdate: handleDrag,
   });

@@ -1,25 +1,39 @@
-import type { CrosshairLayerProps } from './CrosshairLayer';
+import type { SharedValue } from 'react-native-reanimated';
 import type { PriceGeometry } from './geometry';
 
-import { LinearGradient, Path, vec } from '@shopify/react-native-skia';
+import { Group, LinearGradient, Path, vec } from '@shopify/react-native-skia';
+import { useDerivedValue } from 'react-native-reanimated';
 
 import { useChartContext } from '../../charts/chartContext';
 import { AXIS_GAP } from '../../charts/geometry/frame';
 import { BottomAxis, Grid, RightAxis } from '../../charts/layers/axes';
+import { Crosshair } from '../../charts/layers/Crosshair';
 import { Label } from '../../charts/layers/Label';
+import { Diamond, Dot } from '../../charts/layers/markers';
 import { Stroke } from '../../charts/layers/Stroke';
 import { Tag } from '../../charts/layers/Tag';
-import { CrosshairLayer } from './CrosshairLayer';
-import { PriceMarker, ReadingMarker } from './markers';
+import { size } from '../../theme';
+import { getCrosshairTarget } from './crosshair';
 
 /** Hexadecimal alpha suffixes for the gradient under the price line, from top to bottom. */
 const AREA_ALPHAS = ['47', '00'];
+const GUIDE_LINE_OPACITY = 0.5;
 
-export function PriceChartLayers(props: CrosshairLayerProps) {
-  const { geometry } = props;
+interface PriceChartLayersProps {
+  geometry: PriceGeometry;
+  selectedTime: SharedValue<number | null>;
+  uses24Hours: boolean;
+}
+
+export function PriceChartLayers({ geometry, selectedTime, uses24Hours }: PriceChartLayersProps) {
   const { plot, gridTicks, priceTicks, timeTicks, tags, caption } = geometry;
   const { width } = useChartContext();
   const axisWidth = width - plot.right - AXIS_GAP;
+  const crosshairTarget = useDerivedValue(() => {
+    const time = selectedTime.get();
+    return time === null ? null : getCrosshairTarget(geometry, time, uses24Hours);
+  });
+
   return (
     <>
       <Grid plot={plot} ticks={gridTicks} />
@@ -31,7 +45,7 @@ export function PriceChartLayers(props: CrosshairLayerProps) {
       {tags.map(({ tone, value, y }) => (
         <Tag key={tone} x={width - axisWidth / 2} y={y} text={String(value)} tone={tone} minWidth={axisWidth} />
       ))}
-      <CrosshairLayer {...props} />
+      <Crosshair plot={plot} target={crosshairTarget} labelEdge="top" />
     </>
   );
 }
@@ -40,12 +54,15 @@ function PriceLayer({ geometry: { plot, startTime, prices, pricePath, areaPath }
   const { colours } = useChartContext();
   const [first] = prices;
   if (!first) return null;
-  // A line that starts inside the plot gets a marker instead of an area, whose left edge would look like a rise from 0.
+  // A line that starts inside the plot has no area, because the area's left edge would look like a rise from 0.
   if (first.time > startTime) {
     return (
       <>
+        <Group opacity={GUIDE_LINE_OPACITY}>
+          <Stroke path={`M${plot.left},${first.y}H${first.x}`} tone="muted" width={size.hairline} isDashed />
+        </Group>
         <Stroke path={pricePath} tone="market" />
-        <PriceMarker x={first.x} y={first.y} />
+        <Dot x={first.x} y={first.y} color={colours.market} />
       </>
     );
   }
@@ -64,13 +81,14 @@ function PriceLayer({ geometry: { plot, startTime, prices, pricePath, areaPath }
 }
 
 function ReadingLayer({ geometry: { startTime, readings, readingPath } }: { geometry: PriceGeometry }) {
+  const { colours } = useChartContext();
   if (readings.length === 0) return null;
   const savedInRange = readings.filter(({ time }) => time > startTime);
   return (
     <>
       <Stroke path={readingPath} tone="you" isDashed />
       {savedInRange.map(({ x, y }, index) => (
-        <ReadingMarker key={index} x={x} y={y} />
+        <Diamond key={index} x={x} y={y} color={colours.you} />
       ))}
     </>
   );

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { useDossier } from '../../dossiers/hooks';
@@ -29,7 +29,11 @@ export function PriceHistory({ questionId, caption }: PriceHistoryProps) {
   const selectedTime = useSharedValue<number | null>(null);
   const question = useCachedQuestion(questionId);
   const dossier = useDossier(questionId);
-  const { data: history, trouble } = useMarket('history', { id: questionId, days }, { keepPrevious: true });
+  const {
+    data: history,
+    trouble,
+    isPlaceholder,
+  } = useMarket('history', { id: questionId, days }, { keepPrevious: true });
   const series = useMemo(
     () => history && buildPriceSeries({ history, dayCount: Number(days), question, dossier }),
     [history, days, question, dossier],
@@ -42,11 +46,13 @@ export function PriceHistory({ questionId, caption }: PriceHistoryProps) {
 
   return (
     <View>
-      {series ? (
-        <PriceChart series={series} selectedTime={selectedTime} />
-      ) : (
-        <PriceChartPlaceholder trouble={trouble} />
-      )}
+      <View aria-busy={isPlaceholder} style={isPlaceholder && styles.loading}>
+        {series ? (
+          <PriceChart series={series} selectedTime={selectedTime} />
+        ) : (
+          <PriceChartPlaceholder trouble={trouble} />
+        )}
+      </View>
       <Row spread wrap>
         <ChoiceChips label={strings.charts.range} options={RANGES} value={days} onChange={selectRange} />
         <Text variant="caption" tone="muted">
@@ -56,3 +62,5 @@ export function PriceHistory({ questionId, caption }: PriceHistoryProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ loading: { opacity: 0.5 } });

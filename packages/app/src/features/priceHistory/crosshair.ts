@@ -1,3 +1,4 @@
+import type { CrosshairTarget } from '../../charts/layers/Crosshair';
 import type { PriceGeometry } from './geometry';
 
 import { DAY, HOUR, MINUTE } from '@foreword/domain/time';
@@ -24,15 +25,12 @@ export function getTimeAtX({ plot, startTime, endTime }: PriceGeometry, x: numbe
   return Math.round(time / interval) * interval;
 }
 
-interface CrosshairState {
-  x: number;
-  /** Undefined before the first price. */
-  priceY: number | undefined;
-  /** "18 Dec, 14:00 · 43 · You 55" */
-  label: string;
-}
-
-export function getCrosshairState(geometry: PriceGeometry, selectedTime: number, uses24Hours: boolean): CrosshairState {
+/** The label reads "18 Dec, 14:00 · 43 · You 55". */
+export function getCrosshairTarget(
+  geometry: PriceGeometry,
+  selectedTime: number,
+  uses24Hours: boolean,
+): CrosshairTarget {
   'worklet';
   const { plot, startTime, endTime, prices, readings } = geometry;
   const time = Math.min(Math.max(selectedTime, startTime), endTime);
@@ -46,7 +44,8 @@ export function getCrosshairState(geometry: PriceGeometry, selectedTime: number,
 
   return {
     x: plot.left + ((plot.right - plot.left) * (time - startTime)) / (endTime - startTime),
-    priceY: price?.y,
+    y: price?.y,
+    tone: 'market',
     label: labelParts.join(' · '),
   };
 }
