@@ -13,10 +13,10 @@ export const question = {
   closes: (when: string) => `Closes ${when}`,
   noCloseTime: 'No close time set',
   awaitingResult: 'Awaiting its result',
+  awaitingResultSince: (when: string) => `Awaiting its result since ${when}`,
   settled: (when: string) => `Settled ${when}`,
 
-  event: 'Its event',
-  onlyOutcome: 'The only outcome',
+  event: 'See its event',
   allOutcomes: (count: number) => (count === 2 ? 'Both outcomes' : `All ${count} outcomes`),
   rank: (rank: number, count: number) => `${formatOrdinal(rank)} of ${count} outcomes`,
 
@@ -24,10 +24,11 @@ export const question = {
   result: 'Result',
   lastPrice: 'Last price',
   yourReading: 'Your reading',
-  traded: (volume: number) => `${volume === 0 ? 'Nothing' : formatCompact(volume)} traded in 24h`,
+  traded: (volume: number) => `${volume === 0 ? 'None' : formatCompact(volume)} traded in 24h`,
 
   depth: { label: 'Depth', detail: 'Standing interest' },
   tape: { label: 'Tape', detail: 'Crossed today' },
+  updated: (time: string) => `Updated ${time}`,
 
   rule: 'Resolution rule',
   noRule: 'The source gives no rule for this question.',

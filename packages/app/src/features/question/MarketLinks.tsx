@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import AlignCenterVertical from 'lucide-react-native/icons/align-center-vertical';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
 import { strings } from '../../strings';
+import { space } from '../../theme';
 import { Icon } from '../../ui/Icon';
 import { Column, Row, useSurfaces } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -14,16 +15,24 @@ const LINKS = [
   { screen: 'Tape', icon: ReceiptText, ...strings.question.tape },
 ] as const;
 
+/** Two links fit side by side on a 320-point screen, and stack when the text is larger. */
+const MIN_LINK_WIDTH = 136;
+
 export function MarketLinks({ questionId }: { questionId: string }) {
   const navigation = useNavigation();
   const { card } = useSurfaces();
+  const flexBasis = MIN_LINK_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Row wrap>
+    <Row wrap style={styles.links}>
       {LINKS.map(({ screen, icon, label, detail }) => (
-        <Touchable key={screen} style={[card, styles.link]} onPress={() => navigation.navigate(screen, { questionId })}>
+        <Touchable
+          key={screen}
+          style={[card, styles.link, { flexBasis }]}
+          onPress={() => navigation.navigate(screen, { questionId })}
+        >
           <Row>
             <Icon glyph={icon} />
-            <Column>
+            <Column fill>
               <Text variant="bodyStrong">{label}</Text>
               <Text variant="caption" tone="muted">
                 {detail}
@@ -37,5 +46,6 @@ export function MarketLinks({ questionId }: { questionId: string }) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, minWidth: '44%' },
+  links: { alignItems: 'stretch' },
+  link: { flexGrow: 1, flexShrink: 1, paddingRight: space.none },
 });

@@ -1,28 +1,19 @@
 import type { Question } from '@foreword/domain/market';
-import type { DateFormats } from '../../format/dates';
 
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
-import { dotted, outcomeName } from '../../format/question';
+import { dotted } from '../../format/question';
 import { useMarket } from '../../market/hooks';
 import { StatusBadge } from '../../market/parts/badges';
 import { useServices } from '../../services/context';
-import { strings } from '../../strings';
 import { size, space } from '../../theme';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-
-const words = strings.question;
-
-function describeTiming({ status, closeTime, settledAt }: Question, dates: DateFormats) {
-  if (status === 'settled') return settledAt && words.settled(dates.dayAndTime(settledAt));
-  if (status === 'closed') return words.awaitingResult;
-  return closeTime ? words.closes(dates.dayAndTime(closeTime)) : words.noCloseTime;
-}
+import { describeRank, describeTiming, getOutcomeSubtitle } from './wording';
 
 export function QuestionHeading({ question }: { question: Question }) {
   const { dates } = useServices();
@@ -42,20 +33,11 @@ export function QuestionHeading({ question }: { question: Question }) {
   );
 }
 
-/** Only an open, priced outcome has a rank. The server lists those first, highest price first. */
-function describeRank({ id, status, yesPrice }: Question, outcomes: Question[]): string {
-  if (outcomes.length === 0) return words.event;
-  if (outcomes.length === 1) return words.onlyOutcome;
-  const rank = outcomes.findIndex((outcome) => outcome.id === id) + 1;
-  const isRanked = rank > 0 && status === 'open' && yesPrice !== null;
-  return isRanked ? words.rank(rank, outcomes.length) : words.allOutcomes(outcomes.length);
-}
-
 function EventLink({ question }: { question: Question }) {
   const { eventId } = question;
   const navigation = useNavigation();
   const outcomes = useMarket('outcomes', { eventId }, { refetchInterval: false }).data?.items ?? [];
-  const name = outcomeName(question);
+  const name = getOutcomeSubtitle(question);
 
   return (
     <Touchable style={styles.link} onPress={() => navigation.navigate('Event', { eventId })}>
@@ -78,5 +60,5 @@ function EventLink({ question }: { question: Question }) {
 
 const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
-  link: { minHeight: size.touch, justifyContent: 'center', marginTop: -space.sm },
+  link: { minHeight: size.touch, justifyContent: 'center', marginVertical: -space.sm },
 });

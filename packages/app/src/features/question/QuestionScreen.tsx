@@ -26,6 +26,10 @@ import { ResolutionRule } from './ResolutionRule';
 
 const words = strings.question;
 
+/** A question that belongs to no series has its own title as `seriesTitle`. */
+const getHeaderTitle = (question: Question | undefined) =>
+  question?.seriesTitle && question.seriesTitle !== question.title ? question.seriesTitle : words.title;
+
 export function QuestionScreen({ route }: ScreenProps<'Question'>) {
   const { questionId } = route.params;
   const navigation = useNavigation();
@@ -36,7 +40,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>) {
 
   return (
     <Screen>
-      <PageHeader title={view.data?.seriesTitle || words.title}>
+      <PageHeader title={getHeaderTitle(view.data)}>
         <RefreshButton />
       </PageHeader>
       <FreshnessBanner of={view} />

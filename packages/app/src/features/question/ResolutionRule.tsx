@@ -19,14 +19,8 @@ export function ResolutionRule({ text, title = words.rule }: { text: string; tit
   return (
     <Column gap="xs">
       <Overline title={title} />
-      <Text
-        variant="prose"
-        tone="secondary"
-        // Android does not ellipsise selectable text.
-        selectable={!isCollapsed}
-        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
-      >
-        {text || words.noRule}
+      <Text variant="prose" tone="secondary" selectable numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+        {isCollapsed ? text.replace(/\s+/g, ' ') : text || words.noRule}
       </Text>
       {isCollapsible && (
         <TextButton

@@ -1,0 +1,27 @@
+import type { Question } from '@foreword/domain/market';
+import type { DateFormats } from '../../format/dates';
+
+import { outcomeName } from '../../format/question';
+import { strings } from '../../strings';
+
+const words = strings.question;
+
+/** Omits a bare "Yes", which would read as the result next to the title. */
+export const getOutcomeSubtitle = (question: Question): string | undefined =>
+  question.outcomeLabel === strings.common.side.yes ? undefined : outcomeName(question);
+
+export function describeTiming({ status, closeTime, settledAt, fetchedAt }: Question, dates: DateFormats) {
+  if (status === 'settled') return settledAt && words.settled(dates.dayAndTime(settledAt));
+  if (status === 'open') return closeTime ? words.closes(dates.dayAndTime(closeTime)) : words.noCloseTime;
+  // A question that closes early can keep its scheduled `closeTime`.
+  const hasCloseTimePassed = closeTime !== null && closeTime <= fetchedAt;
+  return hasCloseTimePassed ? words.awaitingResultSince(dates.dayAndTime(closeTime)) : words.awaitingResult;
+}
+
+/** Only an open, priced outcome has a rank. The server lists those first, highest price first. */
+export function describeRank({ id, status, yesPrice }: Question, outcomes: Question[]): string {
+  if (outcomes.length < 2) return words.event;
+  const rank = outcomes.findIndex((outcome) => outcome.id === id) + 1;
+  const isRanked = rank > 0 && status === 'open' && yesPrice !== null;
+  return isRanked ? words.rank(rank, outcomes.length) : words.allOutcomes(outcomes.length);
+}
