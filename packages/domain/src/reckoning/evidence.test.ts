@@ -25,6 +25,10 @@ describe('the interval', () => {
     expect(weigh([0, 3, -3], [4, 1, 1]).interval.high).toBeCloseTo(12.706205 * Math.sqrt(3), 4);
   });
 
+  it('is null when one event has nearly all of the weight', () => {
+    expect(weigh([5, 5], [800, 1]).interval).toBeNull();
+  });
+
   it('needs two events', () => {
     const { lead } = reckon([settled(aDossier(), 'yes'), settled(aDossier(), 'no')]).againstMarket;
     expect(lead).toMatchObject({ events: 1, interval: null, finding: 'tooEarly' });

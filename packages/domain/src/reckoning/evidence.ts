@@ -17,7 +17,7 @@ export interface Evidence {
   events: number;
   eventsAbove: number;
   eventsBelow: number;
-  /** The 95% interval of the weighted mean. Null with fewer than two events. */
+  /** The 95% interval of the weighted mean. Null where one event has all, or nearly all, of the weight. */
   interval: Interval | null;
   /** There is a finding once all three hold. */
   conditions: Record<'enoughEvents' | 'enoughEachWay' | 'clearOfZero', boolean>;
@@ -49,6 +49,8 @@ function tInterval(events: EventSums[]): Interval | null {
   const variance = Math.max(byWeight / weights, bySquaredWeight / squaredWeights);
 
   const margin = studentt.inv(0.975, effectiveSize - 1) * Math.sqrt(variance / (effectiveSize - 1));
+  // The t quantile overflows as the degrees of freedom approach 0.
+  if (!Number.isFinite(margin)) return null;
   return { low: mean - margin, high: mean + margin };
 }
 
