@@ -5,8 +5,8 @@ import { z } from 'zod';
 
 import { CONVICTIONS, WEIGHTS } from '@foreword/domain/dossier';
 import { pointsSchema } from '@foreword/domain/market';
-import { calendarDateSchema, DAY } from '@foreword/domain/time';
-import { aDossier, settled } from '../record/builders';
+import { calendarDateSchema } from '@foreword/domain/time';
+import { buildSettledDossier } from './builders';
 
 export class BadForecasts extends Error {}
 
@@ -60,14 +60,12 @@ function readRows(csv: string): Row[] {
 
 /** A settled dossier for each row, on an event of its own. Weight and conviction go round in turn. */
 export const dossiersFromCsv = (csv: string): Dossier[] =>
-  readRows(csv).map(({ date, title, reading, market, result }, index) => {
-    const at = Date.parse(date);
-    const dossier = aDossier({
-      question: { id: `kalshi:ROW-${index}`, eventId: `kalshi:ROW-${index}`, title, yesPrice: market },
-      at: at - DAY,
-      reading,
+  readRows(csv).map(({ date, title, reading, market, result }, index) =>
+    buildSettledDossier(reading, result, {
+      question: { title },
+      price: market,
+      settledAt: Date.parse(date),
       weight: WEIGHTS[index % WEIGHTS.length],
       conviction: CONVICTIONS[index % CONVICTIONS.length],
-    });
-    return settled(dossier, result, { at });
-  });
+    }),
+  );

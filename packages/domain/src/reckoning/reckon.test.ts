@@ -4,14 +4,13 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { aDossier, NOW, revised, settled } from '../../../../dev/record/builders';
 import { generateRecord } from '../../../../dev/record/generate';
+import { buildSettledDossier } from '../../../../dev/scoring/builders';
 import { markVoid, withQuestionMissing } from '../dossier';
 import { DAY, HOUR, toCalendarDate, toInstant } from '../time';
 import { wilsonInterval } from './calibration';
 import { reckon } from './reckon';
 
-const scored = (reading, result, { price = 62, at = NOW, question = {}, ...fields } = {}) =>
-  settled(aDossier({ reading, at: at - DAY, question: { yesPrice: price, ...question }, ...fields }), result, { at });
-const readingsOf = (scores) => scores.map(({ reading }) => reading);
+const getReadings = (scores) => scores.map(({ reading }) => reading);
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -20,18 +19,28 @@ describe('the headline figures', () => {
     ['minor', 0.4, 2 / 2.5],
     ['standard', 1.4 / 3, 2 / 3],
   ])('weigh a %s miss against a major hit', (weight, averageError, callsRight) => {
-    const { overall } = reckon([scored(80, 'no', { weight }), scored(30, 'no', { weight: 'major' })]);
+    const { overall } = reckon([
+      buildSettledDossier(80, 'no', { weight }),
+      buildSettledDossier(30, 'no', { weight: 'major' }),
+    ]);
     expect(overall.averageError).toBeCloseTo(averageError, 12);
     expect(overall.callsRight).toBeCloseTo(callsRight, 12);
   });
 
   it('count a reading of 50 in the error but not as a call', () => {
-    expect(reckon([scored(50, 'yes')]).overall).toMatchObject({ averageError: 0.5, calls: 0, callsRight: null });
-    expect(reckon([scored(50, 'yes'), scored(70, 'yes')]).overall).toMatchObject({ averageError: 0.4, callsRight: 1 });
+    expect(reckon([buildSettledDossier(50, 'yes')]).overall).toMatchObject({
+      averageError: 0.5,
+      calls: 0,
+      callsRight: null,
+    });
+    expect(reckon([buildSettledDossier(50, 'yes'), buildSettledDossier(70, 'yes')]).overall).toMatchObject({
+      averageError: 0.4,
+      callsRight: 1,
+    });
   });
 
   it('are null, never zero or NaN, with nothing under them', () => {
-    const { overall, byConviction, byMonth, againstMarket, confidence } = reckon([scored(70, 'void')]);
+    const { overall, byConviction, byMonth, againstMarket, confidence } = reckon([buildSettledDossier(70, 'void')]);
     for (const figures of [overall, ...byConviction]) {
       expect(figures).toMatchObject({ averageError: null, callsRight: null, brier: null });
     }
@@ -58,7 +67,7 @@ describe('what is scored', () => {
   it('accounts for open, void and hindsight dossiers', () => {
     const byHand = markVoid(withQuestionMissing(aDossier(), NOW));
     const hindsight = settled(aDossier(), 'yes', { closedAt: NOW - HOUR });
-    const { overall, leftOut } = reckon([aDossier(), scored(70, 'void'), byHand, hindsight]);
+    const { overall, leftOut } = reckon([aDossier(), buildSettledDossier(70, 'void'), byHand, hindsight]);
     expect(overall.scores).toEqual([]);
     expect([leftOut.open.length, leftOut.void.length, leftOut.afterClose]).toEqual([1, 2, [hindsight]]);
   });
@@ -90,19 +99,22 @@ describe('what is scored', () => {
     const tagIds = [crypto.randomUUID()];
     const question = { category: 'Sport' };
     const dossiers = [
-      scored(61, 'yes', { tagIds, question }),
-      scored(62, 'yes', { tagIds, question, at: NOW - 1 }),
-      scored(63, 'yes', { tagIds }),
-      scored(64, 'yes', { question }),
+      buildSettledDossier(61, 'yes', { tagIds, question }),
+      buildSettledDossier(62, 'yes', { tagIds, question, settledAt: NOW - 1 }),
+      buildSettledDossier(63, 'yes', { tagIds }),
+      buildSettledDossier(64, 'yes', { question }),
     ];
     const scope = { settledSince: toInstant(NOW), tagId: tagIds[0], category: 'Sport' };
-    expect(readingsOf(reckon(dossiers, scope).overall.scores)).toEqual([61]);
+    expect(getReadings(reckon(dossiers, scope).overall.scores)).toEqual([61]);
   });
 });
 
 describe('months', () => {
   it('keep the empty ones between, across a new year', () => {
-    const { byMonth } = reckon([scored(70, 'yes'), scored(40, 'yes', { at: NOW - 60 * DAY })]);
+    const { byMonth } = reckon([
+      buildSettledDossier(70, 'yes'),
+      buildSettledDossier(40, 'yes', { settledAt: NOW - 60 * DAY }),
+    ]);
     expect(byMonth.map(({ month, averageError }) => [month, averageError])).toEqual([
       ['2026-11', 0.6],
       ['2026-12', null],
@@ -118,7 +130,7 @@ describe('months', () => {
   it.each(['Pacific/Kiritimati', 'Etc/GMT+12', 'Europe/London', 'America/Asuncion'])('are local in %s', (zone) => {
     vi.stubEnv('TZ', zone);
     const times = range(Date.UTC(2023, 0, 27), Date.UTC(2024, 2, 3), 7 * HOUR);
-    const { byMonth } = reckon(times.map((at) => scored(70, 'yes', { at })));
+    const { byMonth } = reckon(times.map((settledAt) => buildSettledDossier(70, 'yes', { settledAt })));
     expect(byMonth.flatMap(({ month, scores }) => scores.map(() => month))).toEqual(
       times.map((at) => toCalendarDate(at).slice(0, 7)),
     );
@@ -127,11 +139,11 @@ describe('months', () => {
 
 describe('against the market', () => {
   it('compares only readings that had a fresh price, and scores both sides on those', () => {
-    const stale = scored(99, 'no', { question: { fetchedAt: toInstant(NOW - DAY - 2 * HOUR) } });
+    const stale = buildSettledDossier(99, 'no', { question: { fetchedAt: toInstant(NOW - DAY - 2 * HOUR) } });
     const { againstMarket } = reckon([
-      scored(70, 'yes', { price: 60, weight: 'major' }),
-      scored(70, 'no', { price: 60, weight: 'minor' }),
-      scored(99, 'no', { price: null }),
+      buildSettledDossier(70, 'yes', { price: 60, weight: 'major' }),
+      buildSettledDossier(70, 'no', { price: 60, weight: 'minor' }),
+      buildSettledDossier(99, 'no', { price: null }),
       stale,
     ]);
     expect(againstMarket.briers).toEqual({ reader: 0.17, market: 0.2, always50: 0.25 });
@@ -141,21 +153,24 @@ describe('against the market', () => {
 });
 
 describe('calibration', () => {
-  const binsOf = (readings) => reckon(readings.map((reading) => scored(reading, 'yes'))).calibration;
+  const getBins = (readings) => reckon(readings.map((reading) => buildSettledDossier(reading, 'yes'))).calibration;
 
   it('has five bins below a hundred scored dossiers, then ten, with 100 in the last', () => {
-    expect(binsOf(range(2, 101)).map(({ from, to, scores }) => [from, to, scores.length])).toEqual([
+    expect(getBins(range(2, 101)).map(({ from, to, scores }) => [from, to, scores.length])).toEqual([
       [0, 19, 18],
       [20, 39, 20],
       [40, 59, 20],
       [60, 79, 20],
       [80, 100, 21],
     ]);
-    expect(binsOf(range(1, 101)).map(({ scores }) => scores.length)).toEqual([9, 10, 10, 10, 10, 10, 10, 10, 10, 11]);
+    expect(getBins(range(1, 101)).map(({ scores }) => scores.length)).toEqual([9, 10, 10, 10, 10, 10, 10, 10, 10, 11]);
   });
 
   it('counts every dossier once, whatever its weight', () => {
-    const { calibration } = reckon([scored(60, 'yes', { weight: 'major' }), scored(70, 'no', { weight: 'minor' })]);
+    const { calibration } = reckon([
+      buildSettledDossier(60, 'yes', { weight: 'major' }),
+      buildSettledDossier(70, 'no', { weight: 'minor' }),
+    ]);
     expect(calibration[3].point).toMatchObject({ meanReading: 65, observedRate: 0.5 });
   });
 
@@ -177,7 +192,7 @@ describe('calibration', () => {
   ])('judges calls made %i sure, of which three in four came right', (sure, finding) => {
     const dossiers = range(60).map((index) => {
       const [reading, hit, miss] = index < 20 ? [sure, 'yes', 'no'] : [100 - sure, 'no', 'yes'];
-      return scored(reading, index % 4 ? hit : miss, { question: { eventId: `kalshi:E${index}` } });
+      return buildSettledDossier(reading, index % 4 ? hit : miss);
     });
     expect(reckon(dossiers).confidence).toMatchObject({ expectedRight: sure / 100, excess: { finding } });
   });
@@ -186,25 +201,25 @@ describe('calibration', () => {
 describe('standouts', () => {
   it('ranks right calls by their margin over the market, not by how safe they were', () => {
     const dossiers = [
-      scored(99, 'yes', { price: 99 }),
-      scored(45, 'yes', { price: 2 }),
-      scored(80, 'yes', { price: 70 }),
-      scored(90, 'yes', { price: 80 }),
-      scored(30, 'no', { price: 65 }),
+      buildSettledDossier(99, 'yes', { price: 99 }),
+      buildSettledDossier(45, 'yes', { price: 2 }),
+      buildSettledDossier(80, 'yes', { price: 70 }),
+      buildSettledDossier(90, 'yes', { price: 80 }),
+      buildSettledDossier(30, 'no', { price: 65 }),
     ];
-    expect(readingsOf(reckon(dossiers).bestCalls)).toEqual([30, 90, 80]);
+    expect(getReadings(reckon(dossiers).bestCalls)).toEqual([30, 90, 80]);
   });
 
   it('ranks wrong calls by error and then weight, each with the counterpoint that counted', () => {
     const hindsight = revised(aDossier({ reading: 5, counterpoint: 'Before.' }), { counterpoint: 'After.' });
     const { worstMisses } = reckon([
-      scored(50, 'no'),
-      scored(80, 'no'),
-      scored(20, 'yes', { weight: 'major' }),
-      scored(60, 'no'),
+      buildSettledDossier(50, 'no'),
+      buildSettledDossier(80, 'no'),
+      buildSettledDossier(20, 'yes', { weight: 'major' }),
+      buildSettledDossier(60, 'no'),
       settled(hindsight, 'yes', { closedAt: NOW + HOUR }),
     ]);
-    expect(readingsOf(worstMisses)).toEqual([5, 20, 80]);
+    expect(getReadings(worstMisses)).toEqual([5, 20, 80]);
     expect(worstMisses[0].revision.counterpoint).toBe('Before.');
   });
 });
