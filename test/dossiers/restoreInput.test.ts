@@ -50,6 +50,7 @@ describe('a JSON export restores as the original does when it', () => {
     ['has escaped characters', (text) => text.replaceAll('é', '\\u00e9').replaceAll('/', '\\/')],
     ['has timestamps without milliseconds', (text) => text.replaceAll('.000Z', 'Z')],
     ['has timestamps in another zone', (text) => text.replaceAll('T12:00:00.000Z', 'T13:00:00+01:00')],
+    ['has timestamps as a database prints them', (text) => text.replaceAll('T12:00:00.000Z', ' 07:00:00-0500')],
     ['has unknown fields', (text) => text.replaceAll('"thesis":', '"myNote":1,"thesis":')],
     ['has a fileUri outside the backup', (text) => text.replace('"fileUri":"', '"fileUri":"../../')],
   ])('%s', async (_description, edit) => {
@@ -95,6 +96,7 @@ describe('a bad file changes nothing and is rejected with its cause:', () => {
     ['no bytes', truncateFile(backup, 0), 'empty'],
     ['only whitespace', editText(json, () => '\uFEFF\r\n'), 'empty'],
     ['truncated JSON', truncateFile(json, 100), 'damagedJson'],
+    ['JSON after a comment', editText(json, (text) => `// Mine\n${text}`), 'damagedJson'],
     ['a truncated zip', truncateFile(backup, -30), 'damagedZip'],
     ['UTF-16 JSON', { ...json, bytes: Buffer.from(`\uFEFF${json.bytes}`, 'utf16le') }, 'notUtf8'],
     ['a CSV export', csv, 'csv'],
@@ -115,13 +117,14 @@ describe('a bad file changes nothing and is rejected with its cause:', () => {
     ['dossiers[0].thesis', { thesis: undefined }],
     ['dossiers[0].horizon', { horizon: '01/02/2027' }],
     ['dossiers[0].createdAt', { createdAt: '2027-01-07T12:00:00' }],
+    ['dossiers[0].updatedAt', { updatedAt: '2027-02-30T12:00:00Z' }],
     ['dossiers[0].state', { state: 'settled' }],
     ['dossiers[0].result', { result: 'yes' }],
     ['dossiers[0].clippings', { clippings: Array.from({ length: 13 }, () => createClipping()) }],
     ['dossiers[0].clippings[0].id', { clippings: [{ ...createClipping(), id: '../../databases/dossiers' }] }],
     ['dossiers[0].citations[0].url', { citations: [{ id: crypto.randomUUID(), title: 'A', url: 'tel:1', note: '' }] }],
   ])('an invalid %s', async (path, changes) => {
-    expect(await getRejection(editFirstDossier(changes))).toEqual({ reason: 'invalidValue', path });
+    expect(await getRejection(editFirstDossier(changes))).toMatchObject({ reason: 'invalidValue', path });
   });
 
   it.each([

@@ -112,15 +112,17 @@ export const record = {
       'This is not a Foreword backup or JSON export. Their names begin with “foreword” and end in .zip or .json.',
     csv: 'A CSV export holds only part of each dossier, so it cannot be restored. Choose a backup or a JSON export.',
     notUtf8: 'This JSON is not in UTF-8, or was cut short. If you edited it, save it as UTF-8 and choose it again.',
-    damagedJson: 'This JSON is cut short or damaged. Copy it to the phone again, or choose an earlier one.',
+    damagedJson:
+      'This file is not valid JSON: it was cut short, or an edit broke it. Copy it to the phone again, or choose another.',
     newerVersion: 'A newer version of Foreword made this file. Update the app, then restore it.',
     dossierTooLarge: 'One dossier in this file has more text than Foreword can store.',
     damagedZip:
       'This zip is cut short, damaged or locked with a password. Copy it to the phone again, or choose an earlier backup.',
-    foreignZip: 'This zip is not a Foreword backup: it has no dossiers.json inside.',
+    foreignZip:
+      'This zip is not a Foreword backup: it has no dossiers.json. If a backup or export is inside, unzip it and choose that.',
     multipleBackups: 'This zip holds more than one backup. Zip only the one that you want, and choose that.',
-    invalidValue: (path: string) =>
-      `In this file, ${path} is missing or not valid. Correct it, or choose a copy that has not been edited.`,
+    invalidValue: (path: string, detail: string) =>
+      `In this file, ${path} cannot be used. ${detail}. Correct it, or choose a copy that has not been edited.`,
     duplicateValue: (path: string) =>
       `In this file, ${path} repeats an earlier one. Remove one of the two, or choose a copy that has not been edited.`,
     tooLarge: (bytes: number, limit: number) =>

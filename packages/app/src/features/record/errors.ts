@@ -1,7 +1,8 @@
 export type FileProblem =
   | { reason: 'empty' | 'foreign' | 'csv' | 'notUtf8' | 'damagedJson' | 'newerVersion' | 'dossierTooLarge' }
   | { reason: 'damagedZip' | 'foreignZip' | 'multipleBackups' }
-  | { reason: 'invalidValue' | 'duplicateValue'; path: string }
+  | { reason: 'invalidValue'; path: string; detail: string }
+  | { reason: 'duplicateValue'; path: string }
   | { reason: 'tooLarge' | 'tooManyDossiers' | 'insufficientSpace'; actual: number; limit: number };
 
 /** A file cannot be read or written. Thrown before anything in the store changes. */

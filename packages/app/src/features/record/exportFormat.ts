@@ -1,5 +1,6 @@
 import type { Dossier, Revision } from '@foreword/domain/dossier';
 
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
 import {
@@ -22,14 +23,19 @@ export const EXPORT_VERSION = 1;
 /** The export's file name inside a backup. */
 export const BACKUP_JSON_NAME = 'dossiers.json';
 
-/** Some JSON formatters, such as PowerShell's, rewrite timestamps with another precision or offset. */
-export const timestampSchema = z.union([
-  instantSchema,
-  z.iso
-    .datetime({ offset: true })
-    .transform((text) => toInstant(Date.parse(text)))
-    .pipe(instantSchema),
-]);
+/** Without an offset a timestamp would mean a different instant in each time zone. */
+const TIME_WITH_OFFSET = /:[\d.]+(Z|[+-]\d\d(:?\d\d)?)$/;
+
+/** Some JSON formatters, such as PowerShell's, rewrite timestamps in another ISO 8601 form. */
+const rewrittenTimestampSchema = z
+  .string()
+  .regex(TIME_WITH_OFFSET)
+  .transform((text) => parseISO(text))
+  .pipe(z.date())
+  .transform(toInstant)
+  .pipe(instantSchema);
+
+export const timestampSchema = z.union([instantSchema, rewrittenTimestampSchema]);
 
 const exportedRevisionSchema = z.object({
   reading: pointsSchema,
@@ -165,9 +171,9 @@ function decodeDossier(exported: ExportedDossier): Dossier {
 export const dossierDecoder = exportedDossierSchema.transform((exported, context) => {
   const dossier = decodeDossier(exported);
   if (exported.result && !dossier.settlement) {
-    context.addIssue({ code: 'custom', path: ['result'], message: 'Requires scoredAt, settledAt and tradingEndedAt.' });
+    context.addIssue({ code: 'custom', path: ['result'], message: 'Requires scoredAt, settledAt and tradingEndedAt' });
   } else if (stateOf(dossier) !== exported.state) {
-    context.addIssue({ code: 'custom', path: ['state'], message: 'Disagrees with result and voidedByReader.' });
+    context.addIssue({ code: 'custom', path: ['state'], message: 'Disagrees with result and voidedByReader' });
   }
   return dossier;
 });

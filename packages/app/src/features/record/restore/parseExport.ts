@@ -3,7 +3,7 @@ import type { RecordSnapshot } from '../export/snapshot';
 
 import { z } from 'zod';
 
-import { tagNameRule, tagSchema } from '@foreword/domain/dossier';
+import { LIMITS, tagNameRule, tagSchema } from '@foreword/domain/dossier';
 import { mapInBatches } from '../../../dossiers/mapInBatches';
 import { RecordFileError } from '../errors';
 import { dossierDecoder, EXPORT_FORMAT, EXPORT_VERSION, timestampSchema } from '../exportFormat';
@@ -13,9 +13,13 @@ type Path = PropertyKey[];
 
 const signatureSchema = z.object({ format: z.literal(EXPORT_FORMAT) });
 const versionSchema = z.object({ version: z.int().positive() });
+const tagNameSchema = z
+  .string()
+  .transform((name) => tagNameRule.safeParse(name).data)
+  .pipe(z.string(`Expected 1 to ${LIMITS.tagName} characters`));
 const envelopeSchema = z.object({
   exportedAt: timestampSchema,
-  tags: z.array(tagSchema.extend({ name: tagNameRule })),
+  tags: z.array(tagSchema.extend({ name: tagNameSchema })),
   dossiers: z.array(z.unknown()),
 });
 
@@ -23,19 +27,20 @@ function parseJson(text: string): unknown {
   // `trim` also removes a byte-order mark.
   const json = text.trim();
   if (json === '') throw new RecordFileError({ reason: 'empty' });
-  if (!json.startsWith('{')) throw new RecordFileError({ reason: 'foreign' });
   try {
     return JSON.parse(json);
   } catch {
-    throw new RecordFileError({ reason: 'damagedJson' });
+    const resemblesExport = json.startsWith('{') || json.includes(EXPORT_FORMAT);
+    throw new RecordFileError({ reason: resemblesExport ? 'damagedJson' : 'foreign' });
   }
 }
 
 function parseValue<Output>(schema: z.ZodType<Output>, value: unknown, path: Path = []): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  const issuePath = [...path, ...(result.error.issues[0]?.path ?? [])];
-  throw new RecordFileError({ reason: 'invalidValue', path: z.core.toDotPath(issuePath) });
+  const issue = result.error.issues[0]!;
+  const issuePath = z.core.toDotPath([...path, ...issue.path]);
+  throw new RecordFileError({ reason: 'invalidValue', path: issuePath, detail: issue.message });
 }
 
 function createUniquenessCheck() {

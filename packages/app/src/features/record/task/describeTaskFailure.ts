@@ -7,6 +7,7 @@ import { RecordFileError, RestoreInterruptedError } from '../errors';
 const { problems, restore } = strings.record;
 
 function describeProblem(problem: FileProblem): string {
+  if ('detail' in problem) return problems[problem.reason](problem.path, problem.detail);
   if ('path' in problem) return problems[problem.reason](problem.path);
   if ('limit' in problem) return problems[problem.reason](problem.actual, problem.limit);
   return problems[problem.reason];
