@@ -27,7 +27,8 @@ export function listTagNames({ chips, text }: TagInput, knownNames: string[]): s
 /** Turns all of `input.text` into chips. Returns `input` if a name is invalid, so that it can be corrected. */
 export function commitText(input: TagInput, knownNames: string[]): TagInput {
   const chips = listTagNames(input, knownNames);
-  return chips.every((name) => tagNameRule.safeParse(name).success) ? { chips, text: '' } : input;
+  const typedNames = chips.slice(input.chips.length);
+  return typedNames.every((name) => tagNameRule.safeParse(name).success) ? { chips, text: '' } : input;
 }
 
 /** Turns the part of `input.text` before its last comma into chips. */

@@ -1,0 +1,77 @@
+import { addCitation, field, getAlert, openSavedDossier, saveDossier, storedRows } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { tap } from './support/steps';
+
+const PAGE_URL = 'https://minutes.test/march';
+const PAGE_RESPONSE = { contentType: 'text/html', body: '<h1>The minutes</h1>' };
+
+const buildCitation = (title, url = null) => ({ id: crypto.randomUUID(), title, url, note: '' });
+
+async function saveAndReadCitations(page) {
+  await saveDossier(page);
+  const [{ citations }] = await storedRows(page, 'dossier');
+  return citations;
+}
+
+test('a bare address is saved as https, and a blank citation is dropped', async ({ page, standIn }) => {
+  await openSavedDossier(page, standIn);
+  await addCitation(page, { title: 'Minutes', url: 'minutes.test/march', note: 'Page 4.' });
+  await tap(page, 'Add citation');
+  await expect(field(page, 'Title')).toBeFocused();
+
+  expect(await saveAndReadCitations(page)).toMatchObject([{ title: 'Minutes', url: PAGE_URL, note: 'Page 4.' }]);
+});
+
+test('Save scrolls to a refused address at the end of a long list', async ({ page, standIn }) => {
+  const citations = Array.from({ length: 19 }, (_, index) => buildCitation(`Source ${index}`));
+  await openSavedDossier(page, standIn, { citations });
+  await addCitation(page, { title: 'A script', url: 'javascript:alert(1)' });
+  await field(page, 'Reading').focus();
+  await tap(page, 'Save');
+
+  await expect(field(page, 'Web address')).toBeFocused();
+  await expect(getAlert(page, 'Use a web address (http or https)')).toBeInViewport();
+});
+
+test('an edit survives the removal of the citation above it', async ({ page, standIn }) => {
+  await openSavedDossier(page, standIn, { citations: [buildCitation('A remark'), buildCitation('Minutes')] });
+  await tap(page, 'Options for Minutes');
+  await tap(page, 'Edit citation');
+  await field(page, 'Note').fill('Page 4.');
+  await tap(page, 'Options for A remark');
+  await tap(page.getByRole('dialog', { name: 'A remark' }), 'Remove citation');
+  await tap(page.getByRole('dialog', { name: 'Remove this citation?' }), 'Remove citation');
+
+  expect(await saveAndReadCitations(page)).toMatchObject([{ title: 'Minutes', note: 'Page 4.' }]);
+});
+
+test.describe('the in-app browser', () => {
+  const getBrowser = (page) => page.getByRole('dialog', { name: 'minutes.test' });
+  const getPageHeading = (page) => getBrowser(page).frameLocator('iframe').getByRole('heading');
+
+  test.beforeEach(({ page, standIn }) =>
+    openSavedDossier(page, standIn, { citations: [buildCitation('Minutes', PAGE_URL)] }),
+  );
+
+  test('shows progress until the page has loaded', async ({ page }) => {
+    let releaseResponse;
+    const released = new Promise((resolve) => (releaseResponse = resolve));
+    await page.route(PAGE_URL, (route) => released.then(() => route.fulfill(PAGE_RESPONSE)));
+    await tap(page, /^Minutes/);
+    await expect(getBrowser(page).getByRole('progressbar')).toBeVisible();
+
+    releaseResponse();
+    await expect(getPageHeading(page)).toHaveText('The minutes');
+    await expect(getBrowser(page).getByRole('progressbar')).toBeHidden();
+  });
+
+  test('offers a retry when the page fails', async ({ page }) => {
+    await page.route(PAGE_URL, (route) => route.abort());
+    await tap(page, /^Minutes/);
+    await expect(getBrowser(page)).toContainText('This page would not open');
+
+    await page.route(PAGE_URL, (route) => route.fulfill(PAGE_RESPONSE));
+    await tap(getBrowser(page), 'Try again');
+    await expect(getPageHeading(page)).toHaveText('The minutes');
+  });
+});
