@@ -9,6 +9,10 @@ const PRELUDE = `
   import { scheduleOnRN } from 'react-native-worklets';
   import { clamp } from 'es-toolkit';
   declare const onChange: (value: number) => void;
+  declare function Area(props: {
+    /** @worklet */
+    hitTest: (x: number) => void;
+  }): null;
   const offset = useSharedValue(0);
 `;
 
@@ -27,6 +31,8 @@ describe('worklet safety', () => {
     ['a function passed by reference', 'useDerivedValue(() => [1].map(onChange))', 'onChange is not a worklet'],
     ['a later worklet', "function a() { 'worklet'; b(); } function b() { 'worklet'; }", 'b must be declared above'],
     ['a later constant', "function a() { 'worklet'; return { SIZE }; } const SIZE = 1;", 'SIZE must be declared above'],
+    ['a plain function for a @worklet prop', '<Area hitTest={onChange} />', 'hitTest is called on the UI thread'],
+    ['a plain function for a @worklet option', 'Area({ hitTest: (x) => x })', 'hitTest is called on the UI thread'],
     ['scheduling an inline function', 'useDerivedValue(() => scheduleOnRN(() => 1))', 'outside the worklet'],
   ])('rejects %s', async (_name, code, expectedMessage) => {
     expect(await lintAppCode(code)).toEqual([expect.stringContaining(expectedMessage)]);
@@ -35,6 +41,8 @@ describe('worklet safety', () => {
   it.each([
     ['built-ins and Reanimated', 'useDerivedValue(() => withTiming(Math.max(...[offset.get()].map((x) => x * 2))))'],
     ['an earlier worklet', "function a() { 'worklet'; } useDerivedValue(() => a())"],
+    ['a worklet for a @worklet prop', "<Area hitTest={() => { 'worklet'; }} />"],
+    ['calling a @worklet prop', '({ hitTest }: Parameters<typeof Area>[0]) => useDerivedValue(() => hitTest(1))'],
     ['scheduleOnRN', 'usePanGesture({ onUpdate: ({ x }) => scheduleOnRN(onChange, x) })'],
     ['a gesture on the JavaScript thread', 'usePanGesture({ runOnJS: true, onUpdate: ({ x }) => onChange(x) })'],
   ])('accepts %s', async (_name, code) => {

@@ -12,6 +12,8 @@ const UI_RUNTIME_DECLARATIONS =
   /node_modules\/(typescript\/lib|react-native\/src\/types|react-native-(reanimated|worklets|gesture-handler)|@shopify\/react-native-skia)\//;
 
 const hasDirective = (node) => /^['"]worklet['"]/.test((node.body ?? node).statements?.[0]?.getText() ?? '');
+/** A callback property with a `@worklet` JSDoc tag may be called by a worklet, and must be given one. */
+const hasWorkletTag = (declaration) => ts.getJSDocTags(declaration).some(({ tagName }) => tagName.text === 'worklet');
 const isWithin = (node, ancestor) => Boolean(ts.findAncestor(node, (each) => each === ancestor));
 const getEnclosingFunction = (node) => ts.findAncestor(node.parent, ts.isFunctionLike);
 const runsOnJs = (options) => options.properties.some((property) => property.getText() === 'runOnJS: true');
@@ -31,6 +33,7 @@ export const safeWorklets = {
       notWorklet:
         "{{name}} is not a worklet, so the UI thread cannot call it. Give it a 'worklet' directive or use scheduleOnRN.",
       capturedEarly: 'A worklet captures {{name}} when it is defined, so {{name}} must be declared above it.',
+      workletExpected: "{{name}} is called on the UI thread, so its value needs a 'worklet' directive.",
       scheduledLocal: 'scheduleOnRN needs a function that is defined outside the worklet.',
     },
   },
@@ -64,6 +67,17 @@ export const safeWorklets = {
       }
     }
 
+    function isJsOnlyFunction(node) {
+      const declaration = getFunction(node);
+      if (!declaration || isInWorklet(declaration) || hasWorkletTag(declaration.parent)) return false;
+      return !UI_RUNTIME_DECLARATIONS.test(declaration.getSourceFile().fileName);
+    }
+
+    function checkProperty({ name, parent }) {
+      const declarations = checker.getContextualType(parent)?.getProperty(name.getText())?.declarations ?? [];
+      if (declarations.some(hasWorkletTag) && isJsOnlyFunction(name)) report(name, 'workletExpected');
+    }
+
     function checkCall(call, worklet) {
       if (SCHEDULERS.test(call.expression.getText())) {
         const [callback] = call.arguments;
@@ -71,9 +85,7 @@ export const safeWorklets = {
         return;
       }
       for (const node of [call.expression, ...call.arguments]) {
-        const declaration = getFunction(node);
-        if (!declaration || isInWorklet(declaration)) continue;
-        if (!UI_RUNTIME_DECLARATIONS.test(declaration.getSourceFile().fileName)) report(node, 'notWorklet');
+        if (isJsOnlyFunction(node)) report(node, 'notWorklet');
       }
     }
 
@@ -91,6 +103,9 @@ export const safeWorklets = {
     return {
       Program() {
         visitDescendants(sourceFile, collectWorklets);
+        visitDescendants(sourceFile, (node) => {
+          if (ts.isObjectLiteralElement(node) && node.name) checkProperty(node);
+        });
         const outermostWorklets = [...worklets].filter(
           (worklet) => !ts.findAncestor(worklet.parent, (each) => worklets.has(each)),
         );
