@@ -35,7 +35,9 @@ function ThemedApp() {
   const choice = usePreference('theme');
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = choice === 'system' ? systemScheme : choice;
-  useEffect(() => systemSettings.setColourScheme(choice), [systemSettings, choice]);
+  useEffect(() => {
+    systemSettings.setColourScheme(choice);
+  }, [systemSettings, choice]);
 
   const navigationTheme = useMemo(
     () => ({
