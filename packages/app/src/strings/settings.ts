@@ -31,15 +31,14 @@ export const settings = {
     checking: 'Checking…',
     useDefault: 'Use the built-in server',
     connected: (seriesCount: number) => `Connected. This server lists ${formatCount(seriesCount)} series.`,
-    faults: {
+    errors: {
       blank: 'Enter the server’s address.',
       malformed: 'That is not a web address. It should look like foreword.example.org.',
       hasPassword: 'Leave out the name and password: a Foreword server needs none.',
       unreachable: 'Nothing answered at that address. Check its spelling and your connection.',
-      insecure:
-        'Nothing answered at that address. Check its spelling, or try https: a phone refuses most http addresses.',
+      insecure: 'Foreword needs an encrypted connection. Use an address that starts with https://.',
       busy: 'The server is busy or still starting. Try again in a minute.',
-      stranger: 'Something answered at that address, but it is not a Foreword server.',
+      wrongServer: 'Something answered at that address, but it is not a Foreword server.',
     },
   },
 

@@ -12,14 +12,23 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Takes the room that is left in a row, and wraps within it. */
   fill?: boolean;
+  /** For titles: Inter's tabular figures, the default, also widen every hyphen. */
+  proportional?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'text', align, fill, style, ...props }: TextProps) {
+export function Text({ variant = 'body', tone = 'text', align, fill, proportional, style, ...props }: TextProps) {
   const tones = useTones();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[styles.base, variants[variant], tones[tone], align && styles[align], fill && styles.fill, style]}
+      style={[
+        !proportional && styles.tabular,
+        variants[variant],
+        tones[tone],
+        align && styles[align],
+        fill && styles.fill,
+        style,
+      ]}
       {...props}
     />
   );
@@ -34,7 +43,7 @@ const variants = StyleSheet.create(typeScale);
 const useTones = themedStyles((colours) => mapValues(colours, (color) => ({ color })));
 
 const styles = StyleSheet.create({
-  base: { fontVariant: ['tabular-nums'] },
+  tabular: { fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   fill: { flex: 1 },

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import type { Glyph } from './Icon';
 
 import { Children, Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { size, space } from '../theme';
@@ -50,7 +50,9 @@ interface SettingsRowProps {
 export function SettingsRow({ icon, label, detail, value, isDestructive, disabled, onPress }: SettingsRowProps) {
   const content = (
     <Row gap="md" style={styles.row}>
-      <Icon glyph={icon} tone={isDestructive ? 'no' : 'secondary'} />
+      <View style={detail !== undefined && styles.iconBesideLabel}>
+        <Icon glyph={icon} tone={isDestructive ? 'no' : 'secondary'} />
+      </View>
       <Column fill gap="xxs">
         <Row spread wrap>
           <Text variant="bodyStrong" tone={isDestructive ? 'no' : 'text'} style={styles.words}>
@@ -82,5 +84,6 @@ export function SettingsRow({ icon, label, detail, value, isDestructive, disable
 const styles = StyleSheet.create({
   card: { paddingVertical: space.none },
   row: { minHeight: size.button, paddingVertical: space.md },
+  iconBesideLabel: { alignSelf: 'flex-start', paddingTop: size.hairline },
   words: { flexShrink: 1 },
 });

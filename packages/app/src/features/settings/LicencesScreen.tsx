@@ -40,7 +40,9 @@ function WorkRow({ work }: { work: Work }) {
     <Touchable onPress={() => void present(() => <LicenceSheet work={work} />)} style={useSurfaces().listRow}>
       <Row>
         <Column fill>
-          <Text variant="bodyStrong">{work.name}</Text>
+          <Text variant="bodyStrong" proportional>
+            {work.name}
+          </Text>
           <Text variant="caption" tone="muted">
             {work.licence}
           </Text>
@@ -55,7 +57,7 @@ function LicenceSheet({ work: { name, licence, paragraphs } }: { work: Work }) {
   const text = paragraphs.map((index) => notices.paragraphs[index]).join('\n\n');
   return (
     <Sheet title={name}>
-      <Text variant="detail" tone="secondary" selectable>
+      <Text variant="detail" tone="secondary" selectable proportional>
         {text || strings.settings.licenceWithoutText(licence)}
       </Text>
     </Sheet>

@@ -15,26 +15,27 @@ import { checkServer } from './serverAddress';
 import { useChangePreferences } from './useChangePreferences';
 
 const words = strings.settings.server;
+const MAX_ADDRESS_LENGTH = 500;
 
 export function ServerSheet({ onDone }: { onDone: () => void }) {
   const { marketServer } = useServices();
   const change = useChangePreferences();
   const ownAddress = usePreference('serverAddress');
-  const [typed, setTyped] = useState(ownAddress ?? marketServer.defaultAddress);
+  const [input, setInput] = useState(ownAddress ?? marketServer.defaultAddress);
   const check = useMutation({ mutationFn: (text: string) => checkServer(marketServer, text), networkMode: 'always' });
 
-  async function adopt(address: string, news?: string) {
+  async function saveAddress(address: string, message?: string) {
     // The built-in address is not stored, so that a later release can move it.
     if (!(await change({ serverAddress: address === marketServer.defaultAddress ? null : address }))) return;
     onDone();
-    if (news) showToast(news);
+    if (message) showToast(message);
   }
 
   // `onSuccess` is not called once the sheet has been closed or the address changed.
   const submit = () =>
-    check.mutate(typed, {
-      onSuccess(found) {
-        if ('address' in found) void adopt(found.address, words.connected(found.seriesCount));
+    check.mutate(input, {
+      onSuccess(result) {
+        if ('address' in result) void saveAddress(result.address, words.connected(result.seriesCount));
       },
     });
 
@@ -45,7 +46,11 @@ export function ServerSheet({ onDone }: { onDone: () => void }) {
         <>
           <Button label={check.isPending ? words.checking : words.check} disabled={check.isPending} onPress={submit} />
           {ownAddress !== null && (
-            <Button kind="secondary" label={words.useDefault} onPress={() => void adopt(marketServer.defaultAddress)} />
+            <Button
+              kind="secondary"
+              label={words.useDefault}
+              onPress={() => void saveAddress(marketServer.defaultAddress)}
+            />
           )}
         </>
       }
@@ -55,13 +60,14 @@ export function ServerSheet({ onDone }: { onDone: () => void }) {
         <TextField
           label={words.address}
           placeholder={words.example}
-          value={typed}
+          value={input}
           onChangeText={(text) => {
-            setTyped(text);
+            setInput(text);
             check.reset();
           }}
           onSubmitEditing={submit}
-          error={check.data && 'fault' in check.data ? words.faults[check.data.fault] : undefined}
+          error={check.data && 'error' in check.data ? words.errors[check.data.error] : undefined}
+          maxLength={MAX_ADDRESS_LENGTH}
           inputMode="url"
           enterKeyHint="go"
           autoCapitalize="none"

@@ -19,6 +19,7 @@ import { Column } from '../../ui/layout';
 import { EndOfPage, Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
 import { SettingsGroup, SettingsRow } from '../../ui/settings';
+import { RecordSection } from '../record/RecordSection';
 import { MarketDataGroup } from './MarketDataGroup';
 import { useChangePreferences } from './useChangePreferences';
 
@@ -32,6 +33,7 @@ export function SettingsScreen() {
       <PageHeader title={strings.common.settings} />
       <ScrollView>
         <Column inset gap="xl" style={styles.groups}>
+          <RecordSection />
           <MarketDataGroup />
           <ThemeChoice />
           <SettingsGroup title={words.privacy}>

@@ -6,35 +6,43 @@ import { sumBy } from 'es-toolkit';
 import { toWebAddress } from '@foreword/domain/dossier';
 import { isKind } from '../../market/failures';
 
-type Fault = { fault: keyof typeof settings.server.faults };
+type AddressError = keyof typeof settings.server.errors;
 
-/** A computer on the reader's own network seldom has a certificate. */
-const LOCAL_HOST = /^(localhost|[\w-]+\.local|\d+(\.\d+){3})([:/]|$)/i;
+/** Hosts that seldom have a certificate: loopback, private IPv4, mDNS names and undotted names with a port. */
+const LOCAL_HOST =
+  /^(localhost|\[::1\]|(10|127)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}|[\w-]+\.local|[\w-]+(?=:\d))([:/]|$)/i;
+/** What surrounds an address that was copied out of a sentence. */
+const SURROUNDING_PUNCTUATION = /^[\s<("'“‘]+|[\s>)"'”’.,]+$/g;
 /** What is left in a browser's address bar after trying the server there. */
-const TRIED_ROUTE = /(\/(health|ready|lobby|openapi\.json))?\/*$/;
+const ROUTE_SUFFIX = /(\/(health|ready|lobby|openapi\.json))?\/*$/;
 
-/** An address as people type or paste it, in the form that calls are added to. */
-export function readServerAddress(typed: string): { address: string } | Fault {
-  const text = typed.trim();
-  if (!text) return { fault: 'blank' };
-  const whole = toWebAddress(LOCAL_HOST.test(text) ? `http://${text}` : text);
-  if (!whole) return { fault: 'malformed' };
-  const { origin, pathname, username, password } = new URL(whole);
-  return username || password ? { fault: 'hasPassword' } : { address: origin + pathname.replace(TRIED_ROUTE, '') };
+/** Normalises a typed or pasted address to the base URL that API paths are appended to. */
+export function parseServerAddress(input: string): { address: string } | { error: AddressError } {
+  if (!input.trim()) return { error: 'blank' };
+  const text = input.replace(SURROUNDING_PUNCTUATION, '');
+  const url = toWebAddress(LOCAL_HOST.test(text) ? `http://${text}` : text);
+  if (!url) return { error: 'malformed' };
+  const { origin, pathname, username, password } = new URL(url);
+  return username || password ? { error: 'hasPassword' } : { address: origin + pathname.replace(ROUTE_SUFFIX, '') };
+}
+
+function classifyFailure(failure: unknown): AddressError {
+  if (isKind(failure, 'insecure')) return 'insecure';
+  if (isKind(failure, 'unreachable')) return 'unreachable';
+  return isKind(failure, 'busy') ? 'busy' : 'wrongServer';
 }
 
 /** Makes one real call, so that only an address that answers as a Foreword server is ever used. */
 export async function checkServer(
   { connect }: MarketServer,
-  typed: string,
-): Promise<{ address: string; seriesCount: number } | Fault> {
-  const read = readServerAddress(typed);
-  if ('fault' in read) return read;
+  input: string,
+): Promise<{ address: string; seriesCount: number } | { error: AddressError }> {
+  const parsed = parseServerAddress(input);
+  if ('error' in parsed) return parsed;
   try {
-    const { items } = await connect(read.address)('categories', {});
-    return { ...read, seriesCount: sumBy(items, ({ seriesCount }) => seriesCount) };
-  } catch (error) {
-    if (isKind(error, 'unreachable')) return { fault: read.address.startsWith('http:') ? 'insecure' : 'unreachable' };
-    return { fault: isKind(error, 'busy') ? 'busy' : 'stranger' };
+    const { items } = await connect(parsed.address)('categories', {});
+    return { ...parsed, seriesCount: sumBy(items, ({ seriesCount }) => seriesCount) };
+  } catch (failure) {
+    return { error: classifyFailure(failure) };
   }
 }
