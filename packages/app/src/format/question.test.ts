@@ -8,6 +8,8 @@ it.each([
   ['Will turnout pass 65%?', '5%', null, '5%'],
   ['Denver at Pittsburgh', 'Denver', null, 'Denver'],
   ['Final: Leeds v York', 'York', { yes: 'York', no: 'Leeds' }, 'York'],
+  ['Leeds v York: To Advance', 'York · To Advance', { yes: 'York', no: 'Leeds' }, 'York'],
+  ['Leeds v York', 'York · To Advance', { yes: 'York', no: 'Leeds' }, 'York · To Advance'],
 ])('under %j names the outcome %j only if the title leaves it open', (title, outcomeLabel, sideNames, expected) => {
   expect(outcomeName({ title, outcomeLabel, sideNames })).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { formatCount, plural } from '../format/numbers';
+import { plural } from '../format/numbers';
 
 export const programmes = {
   subtitle: 'Every series, by category',
@@ -10,11 +10,12 @@ export const programmes = {
   noMatch: (words: string) => `Nothing matches “${words}”`,
   noMatchHint: 'Try fewer words, or the name of a person, place or team.',
   noMatchInCategory: (category: string) => `Only ${category} was searched.`,
-  searchOffline: { title: 'Search needs a connection', body: 'The series that you have already seen are still here.' },
+  searchOffline: {
+    title: 'Search needs a connection',
+    body: 'Clear the search to browse the series that you have already seen.',
+  },
   series: (title: string) => `Series: ${title}`,
 
-  shelves: { open: 'Open', closed: 'Awaiting a result', settled: 'Recently settled' },
-  closed: (day: string) => `Closed ${day}`,
-  allOutcomes: (count: number) => `All ${formatCount(count)} outcomes`,
+  statusHeadings: { open: 'Open', closed: 'Awaiting a result', settled: 'Recently settled' },
   noEvents: { title: 'No events in this series', body: 'Nothing is open, and nothing has settled lately.' },
 };

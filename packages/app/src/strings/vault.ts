@@ -5,8 +5,8 @@ export const vault = {
   result: 'Result',
   anyResult: 'Any result',
   moreOutcomes: (count: number) => plural(count, 'more outcome'),
-  tally: (counts: [result: string, count: number][]) =>
-    counts.map(([result, count]) => `${counts.length === 1 ? 'all' : formatCount(count)} ${result}`).join(', '),
+  tally: (results: { label: string; count: number }[]) =>
+    results.map(({ label, count }) => `${results.length === 1 ? 'all' : formatCount(count)} ${label}`).join(', '),
   empty: { title: 'Nothing has settled yet', body: 'Questions move here as they resolve, and stay for 90 days.' },
   noMatch: { title: 'Nothing settled matches', body: 'No question of the last 90 days fits these filters.' },
   clearFilters: 'Clear filters',

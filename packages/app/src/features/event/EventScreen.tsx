@@ -10,7 +10,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useMarket } from '../../market/hooks';
 import { FoldRow, MarketList } from '../../market/parts/lists';
 import { RefreshButton } from '../../market/parts/refreshing';
-import { FreshnessBanner, MarketState } from '../../market/parts/states';
+import { FreshnessBanner, MarketListState } from '../../market/parts/states';
 import { strings } from '../../strings';
 import { IconButton } from '../../ui/Button';
 import { PageHeader } from '../../ui/headers';
@@ -34,11 +34,12 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
         <RefreshButton />
       </PageHeader>
       <FreshnessBanner of={outcomes} />
-      <MarketState of={outcomes}>
-        {({ items }) =>
-          sample ? <Ranking sample={sample} outcomes={items} /> : <Notice icon={ListOrdered} {...strings.event.empty} />
-        }
-      </MarketState>
+      <MarketListState
+        of={{ ...outcomes, data: outcomes.data?.items }}
+        empty={<Notice icon={ListOrdered} {...strings.event.empty} />}
+      >
+        {(items) => sample && <Ranking sample={sample} outcomes={items} />}
+      </MarketListState>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Question } from '@foreword/domain/market';
 
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Clock from 'lucide-react-native/icons/clock';
 
 import { DossierBadge } from '../../dossiers/DossierBadge';
@@ -18,28 +18,35 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { Section } from './sections';
 
-export const CARD_WIDTH = 232;
+const BASE_CARD_WIDTH = 232;
 const TITLE_LINES = 4;
 
+/** Grows with the text size, but always leaves the edge of the next card in view. */
+export function useCardWidth() {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.min(BASE_CARD_WIDTH * Math.max(fontScale, 1), width - space.lg - space.xxl);
+}
+
 export function ClosingSoon({ questions }: { questions: Question[] }) {
+  const cardWidth = useCardWidth();
   return (
     <Section name="closingSoon" aside={strings.lobby.withinAWeek} isEmpty={questions.length === 0}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        snapToInterval={CARD_WIDTH + space.sm}
+        snapToInterval={cardWidth + space.sm}
         decelerationRate="fast"
         contentContainerStyle={styles.rail}
       >
         {questions.map((question) => (
-          <ClosingCard key={question.id} question={question} />
+          <ClosingCard key={question.id} question={question} width={cardWidth} />
         ))}
       </ScrollView>
     </Section>
   );
 }
 
-const ClosingCard = memoRow(function ClosingCard({ question }: { question: Question }) {
+const ClosingCard = memoRow(function ClosingCard({ question, width }: { question: Question; width: number }) {
   const { dates } = useServices();
   const open = useOpenQuestion();
   const latest = { ...question, ...useQuote(question.id) };
@@ -52,7 +59,7 @@ const ClosingCard = memoRow(function ClosingCard({ question }: { question: Quest
     <Touchable
       aria-label={dotted(title, outcome, useSpokenQuote(id, latest), closes && strings.market.closes(closes))}
       onPress={() => open(question)}
-      style={[useSurfaces().card, styles.card]}
+      style={[useSurfaces().card, styles.card, { width }]}
     >
       <Row spread wrap style={styles.top}>
         <Row gap="xs">
@@ -67,7 +74,7 @@ const ClosingCard = memoRow(function ClosingCard({ question }: { question: Quest
         {title}
       </Text>
       <Row>
-        <Text variant="detail" tone="secondary" numberOfLines={2} fill>
+        <Text variant="detail" tone="secondary" numberOfLines={2} fill proportional>
           {outcome}
         </Text>
         <PriceOrResult question={latest} />
@@ -79,7 +86,7 @@ const ClosingCard = memoRow(function ClosingCard({ question }: { question: Quest
 
 const styles = StyleSheet.create({
   rail: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.lg },
-  card: { width: CARD_WIDTH, gap: space.sm },
+  card: { gap: space.sm },
   // As tall with a badge as without, so that the titles line up from card to card.
   top: { minHeight: typeScale.badge.lineHeight + space.xs },
   title: { flexGrow: 1 },

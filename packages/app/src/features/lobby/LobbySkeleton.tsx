@@ -5,16 +5,17 @@ import { strings } from '../../strings';
 import { space, typeScale } from '../../theme';
 import { Card, Row } from '../../ui/layout';
 import { Bone, SkeletonRows } from '../../ui/Skeleton';
-import { CARD_WIDTH } from './ClosingSoon';
+import { useCardWidth } from './ClosingSoon';
 import { Section } from './sections';
 
 export function LobbySkeleton() {
+  const width = useCardWidth();
   return (
     <>
       <Section name="closingSoon" aside={strings.lobby.withinAWeek}>
         <Row inset style={styles.rail}>
           {range(3).map((index) => (
-            <Card key={index} gap="md" style={styles.card}>
+            <Card key={index} gap="md" style={{ width }}>
               <Bone width="44%" height={typeScale.caption.fontSize} />
               <Bone width="92%" height={typeScale.cardTitle.fontSize} />
               <Bone width="60%" height={typeScale.cardTitle.fontSize} />
@@ -36,5 +37,4 @@ export function LobbySkeleton() {
 
 const styles = StyleSheet.create({
   rail: { paddingTop: space.sm, overflow: 'hidden' },
-  card: { width: CARD_WIDTH },
 });

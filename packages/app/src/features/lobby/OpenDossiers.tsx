@@ -26,7 +26,7 @@ export const OpenDossiers = memo(function OpenDossiers() {
   if (status !== 'ready') return null;
   return (
     <RowSection name="openDossiers" items={open} onOverflow={() => navigation.navigate('Tabs', { screen: 'Dossiers' })}>
-      {({ question }) => <DossierRow key={question.id} subject={question} />}
+      {(dossier) => <DossierRow key={dossier.id} dossier={dossier} />}
     </RowSection>
   );
 });

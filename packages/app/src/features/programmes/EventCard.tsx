@@ -19,12 +19,12 @@ import { CATEGORY_ICONS } from './categoryIcons';
 
 interface EventCardProps {
   event: MarketEvent;
-  /** Adds a way to the event's series, where the page is not that series already. */
-  namesSeries?: boolean;
+  /** Adds the category, the source and a link to the series, which a series' own page has no need of. */
+  isSearchResult?: boolean;
 }
 
 /** An event and its top three outcomes. The heading opens the event, and each outcome its question. */
-export const EventCard = memoRow(function EventCard({ event, namesSeries }: EventCardProps) {
+export const EventCard = memoRow(function EventCard({ event, isSearchResult }: EventCardProps) {
   const styles = useStyles();
   const { dates } = useServices();
   const navigation = useNavigation();
@@ -32,10 +32,15 @@ export const EventCard = memoRow(function EventCard({ event, namesSeries }: Even
   const settledAt = status === 'settled' && topOutcomes[0]?.settledAt;
 
   return (
-    <Card gap="none" style={[styles.place, styles.card]}>
+    <Card gap="none" style={[styles.margins, styles.card]}>
       <Touchable onPress={() => navigation.navigate('Event', { eventId: id })} style={styles.heading}>
         <Row>
           <Column fill gap="xs">
+            {isSearchResult && (
+              <Text variant="caption" tone="muted">
+                {dotted(event.category, strings.common.source[event.source])}
+              </Text>
+            )}
             <Text variant="cardTitle">{title}</Text>
             <Text variant="caption" tone="muted">
               {dotted(
@@ -49,11 +54,11 @@ export const EventCard = memoRow(function EventCard({ event, namesSeries }: Even
           <Icon glyph={ChevronRight} tone="muted" />
         </Row>
       </Touchable>
-      {/* Keyed by place, so that a recycled card keeps its views. */}
-      {topOutcomes.map((question, place) => (
-        <OutcomeLink key={place} question={question} priceVariant="heading" style={styles.line} />
+      {/* Keyed by index, so that a recycled card keeps its views. */}
+      {topOutcomes.map((question, index) => (
+        <OutcomeLink key={index} question={question} priceVariant="heading" style={styles.line} />
       ))}
-      {namesSeries && event.seriesTitle !== title && <SeriesLink event={event} />}
+      {isSearchResult && event.seriesTitle !== title && <SeriesLink event={event} />}
     </Card>
   );
 });
@@ -82,7 +87,7 @@ export function EventCardSkeletons() {
   return (
     <Skeleton>
       {range(3).map((index) => (
-        <Card key={index} gap="lg" style={styles.place}>
+        <Card key={index} gap="lg" style={styles.margins}>
           <Bone width="72%" height={typeScale.cardTitle.fontSize} />
           <Bone width="48%" height={typeScale.caption.fontSize} />
           <Bone width="100%" />
@@ -94,7 +99,7 @@ export function EventCardSkeletons() {
 }
 
 const useStyles = themedStyles((colours) => ({
-  place: { marginHorizontal: space.lg, marginTop: space.sm, marginBottom: space.xs },
+  margins: { marginHorizontal: space.lg, marginTop: space.sm, marginBottom: space.xs },
   card: { paddingVertical: space.none },
   heading: { paddingVertical: space.md },
   line: {

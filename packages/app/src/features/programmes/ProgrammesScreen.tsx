@@ -15,11 +15,11 @@ import { Screen } from '../../ui/Screen';
 import { SearchResults } from './SearchResults';
 import { SeriesList } from './SeriesList';
 
-const TYPING_PAUSE = 250;
+const SEARCH_DEBOUNCE = 250;
 
 export function ProgrammesScreen() {
   const [category, setCategory] = useState<Category>();
-  const [words, setWords] = useState('');
+  const [query, setQuery] = useState('');
   const widen = category && { label: strings.programmes.allCategories, onPress: () => setCategory(undefined) };
 
   return (
@@ -27,10 +27,10 @@ export function ProgrammesScreen() {
       <TabHeader title={strings.common.tabs.Programmes} subtitle={strings.programmes.subtitle}>
         <RefreshButton />
       </TabHeader>
-      <SearchBox onSearch={setWords} />
+      <SearchBox onSearch={setQuery} />
       <CategoryChips value={category} onChange={setCategory} />
-      {words ? (
-        <SearchResults key={category} words={words} category={category} widen={widen} />
+      {query ? (
+        <SearchResults key={category} query={query} category={category} widen={widen} />
       ) : (
         <SeriesList key={category} category={category} widen={widen} />
       )}
@@ -39,10 +39,10 @@ export function ProgrammesScreen() {
 }
 
 /** Holds the text itself, so that a keystroke renders only the field, and searches when the typing pauses. */
-function SearchBox({ onSearch }: { onSearch: (words: string) => void }) {
+function SearchBox({ onSearch }: { onSearch: (query: string) => void }) {
   const [text, setText] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => onSearch(text.trim()), text ? TYPING_PAUSE : 0);
+    const timer = setTimeout(() => onSearch(text.trim()), text ? SEARCH_DEBOUNCE : 0);
     return () => clearTimeout(timer);
   }, [text, onSearch]);
 

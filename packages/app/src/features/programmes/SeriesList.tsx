@@ -9,7 +9,7 @@ import { dotted } from '../../format/question';
 import { useMarketPages } from '../../market/hooks';
 import { MarketList } from '../../market/parts/lists';
 import { memoRow } from '../../market/parts/rows';
-import { FreshnessBanner, MarketState } from '../../market/parts/states';
+import { FreshnessBanner, MarketListState } from '../../market/parts/states';
 import { strings } from '../../strings';
 import { radius, size, space, themedStyles } from '../../theme';
 import { Icon } from '../../ui/Icon';
@@ -30,7 +30,7 @@ export function SeriesList({ category, widen }: InCategory) {
   return (
     <>
       <FreshnessBanner of={pages} />
-      <MarketState of={pages} empty={<Notice icon={Library} {...strings.programmes.noSeries} action={widen} />}>
+      <MarketListState of={pages} empty={<Notice icon={Library} {...strings.programmes.noSeries} action={widen} />}>
         {(series) => (
           <MarketList
             pages={pages}
@@ -39,14 +39,14 @@ export function SeriesList({ category, widen }: InCategory) {
             renderItem={({ item }) => <SeriesRow series={item} />}
           />
         )}
-      </MarketState>
+      </MarketListState>
     </>
   );
 }
 
 const SeriesRow = memoRow(function SeriesRow({ series }: { series: Series }) {
   const navigation = useNavigation();
-  const { id, title, category, openEventCount, volume24h } = series;
+  const { id, title, category, source, openEventCount, volume24h } = series;
   return (
     <Touchable onPress={() => navigation.navigate('Series', { seriesId: id, title })} style={useSurfaces().listRow}>
       <Row gap="md">
@@ -54,11 +54,14 @@ const SeriesRow = memoRow(function SeriesRow({ series }: { series: Series }) {
           <Icon glyph={CATEGORY_ICONS[category]} />
         </View>
         <Column fill gap="xxs">
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong" proportional>
+            {title}
+          </Text>
           <Text variant="caption" tone="muted">
             {dotted(
               strings.programmes.openEvents(openEventCount),
               volume24h > 0 && strings.market.tradedToday(volume24h),
+              strings.common.source[source],
             )}
           </Text>
         </Column>

@@ -1,12 +1,13 @@
 import type { MarketEvent } from '@foreword/domain/market';
 import type { ScreenProps } from '../../navigation/routes';
 
+import { useMemo } from 'react';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 
 import { useMarketPages } from '../../market/hooks';
 import { ListHeading, MarketList } from '../../market/parts/lists';
 import { RefreshButton } from '../../market/parts/refreshing';
-import { FreshnessBanner, MarketState } from '../../market/parts/states';
+import { FreshnessBanner, MarketListState } from '../../market/parts/states';
 import { strings } from '../../strings';
 import { PageHeader } from '../../ui/headers';
 import { Notice } from '../../ui/Notice';
@@ -14,30 +15,31 @@ import { Screen } from '../../ui/Screen';
 import { EventCard, EventCardSkeletons } from './EventCard';
 
 /** Each status that has any events: its heading, and then the events. */
-const shelve = (events: MarketEvent[]) =>
-  Object.entries(strings.programmes.shelves).flatMap(([status, heading]) => {
-    const shelf = events.filter((event) => event.status === status);
-    return shelf.length > 0 ? [heading, ...shelf] : [];
+const groupByStatus = (events: MarketEvent[]) =>
+  Object.entries(strings.programmes.statusHeadings).flatMap(([status, heading]) => {
+    const group = events.filter((event) => event.status === status);
+    return group.length > 0 ? [heading, ...group] : [];
   });
 
 export function SeriesScreen({ route }: ScreenProps<'Series'>) {
   const { seriesId, title } = route.params;
   const pages = useMarketPages('events', { seriesId });
+  const entries = useMemo(() => groupByStatus(pages.data ?? []), [pages.data]);
   return (
     <Screen>
       <PageHeader title={title}>
         <RefreshButton />
       </PageHeader>
       <FreshnessBanner of={pages} />
-      <MarketState
+      <MarketListState
         of={pages}
         skeleton={<EventCardSkeletons />}
         empty={<Notice icon={CalendarOff} {...strings.programmes.noEvents} />}
       >
-        {(events) => (
+        {() => (
           <MarketList
             pages={pages}
-            data={shelve(events)}
+            data={entries}
             keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
             getItemType={(entry) => typeof entry}
             renderItem={({ item }) =>
@@ -45,7 +47,7 @@ export function SeriesScreen({ route }: ScreenProps<'Series'>) {
             }
           />
         )}
-      </MarketState>
+      </MarketListState>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Question } from '@foreword/domain/market';
 import type { PagedView } from '../../market/hooks';
-import type { VaultEntry } from './shelving';
+import type { VaultEntry } from './grouping';
 
 import { useMemo, useState } from 'react';
 import { countBy, xor } from 'es-toolkit';
@@ -10,27 +10,30 @@ import { standingOf } from '../../market/parts/badges';
 import { FoldRow, ListHeading, MarketList } from '../../market/parts/lists';
 import { useServices } from '../../services/context';
 import { strings } from '../../strings';
+import { groupByDay } from './grouping';
 import { SettledRow, SiblingRow } from './rows';
-import { shelveByDay } from './shelving';
 
 /** "6 more outcomes · 2 Yes, 4 No" */
 function describeFold(siblings: Question[]) {
-  const counts = countBy(siblings, (question) => strings.market.result[standingOf(question)]);
-  return dotted(strings.vault.moreOutcomes(siblings.length), strings.vault.tally(Object.entries(counts)));
+  const counts = countBy(siblings, standingOf);
+  const results = (['yes', 'no', 'void'] as const)
+    .filter((result) => result in counts)
+    .map((result) => ({ label: strings.market.result[result], count: counts[result] }));
+  return dotted(strings.vault.moreOutcomes(siblings.length), strings.vault.tally(results));
 }
 
 export function VaultList({ questions, pages }: { questions: Question[]; pages: PagedView<Question> }) {
   const { dates } = useServices();
-  const [openFolds, setOpenFolds] = useState<string[]>([]);
-  const entries = useMemo(() => shelveByDay(questions, openFolds), [questions, openFolds]);
+  const [openFoldKeys, setOpenFoldKeys] = useState<string[]>([]);
+  const entries = useMemo(() => groupByDay(questions, openFoldKeys), [questions, openFoldKeys]);
 
   function renderEntry({ item }: { item: VaultEntry }) {
     switch (item.kind) {
       case 'day':
         return <ListHeading title={dates.nearDay(item.day) ?? dates.weekday(item.day)} />;
       case 'question':
-      case 'lead':
-        return <SettledRow question={item.question} leadsFold={item.kind === 'lead'} />;
+      case 'groupHeader':
+        return <SettledRow question={item.question} isGroupHeader={item.kind === 'groupHeader'} />;
       case 'sibling':
         return <SiblingRow question={item.question} />;
       case 'fold':
@@ -38,7 +41,7 @@ export function VaultList({ questions, pages }: { questions: Question[]; pages: 
           <FoldRow
             label={describeFold(item.siblings)}
             isOpen={item.isOpen}
-            onPress={() => setOpenFolds(xor(openFolds, [item.key]))}
+            onPress={() => setOpenFoldKeys(xor(openFoldKeys, [item.key]))}
           />
         );
     }

@@ -6,7 +6,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useMarketPages } from '../../market/hooks';
 import { CategoryChips } from '../../market/parts/CategoryChips';
 import { RefreshButton } from '../../market/parts/refreshing';
-import { FreshnessBanner, MarketState } from '../../market/parts/states';
+import { FreshnessBanner, MarketListState } from '../../market/parts/states';
 import { strings } from '../../strings';
 import { ChipRail, ChoiceChips } from '../../ui/Chips';
 import { TabHeader } from '../../ui/headers';
@@ -44,12 +44,12 @@ export function VaultScreen() {
       <ChipRail>
         <ChoiceChips label={strings.vault.result} options={RESULTS} value={result} onChange={setResult} />
       </ChipRail>
-      <MarketState
+      <MarketListState
         of={pages}
         empty={<Notice icon={Archive} {...(category || result ? noMatch : strings.vault.empty)} />}
       >
         {(questions) => <VaultList key={`${category} ${result}`} questions={questions} pages={pages} />}
-      </MarketState>
+      </MarketListState>
     </Screen>
   );
 }

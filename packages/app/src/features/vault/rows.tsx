@@ -2,45 +2,38 @@ import type { Question } from '@foreword/domain/market';
 
 import { StyleSheet } from 'react-native';
 
-import { DossierBadge } from '../../dossiers/DossierBadge';
-import { dotted, outcomeName } from '../../format/question';
+import { dotted, getNameInEvent, outcomeName } from '../../format/question';
 import { useOpenQuestion } from '../../market/hooks';
 import { ResultBadge } from '../../market/parts/badges';
 import { OutcomeLink } from '../../market/parts/OutcomeLink';
+import { QuestionSummary } from '../../market/parts/QuestionSummary';
 import { memoRow, useSpokenQuote } from '../../market/parts/rows';
 import { strings } from '../../strings';
 import { space } from '../../theme';
-import { Column, Row, useSurfaces } from '../../ui/layout';
-import { Span, Text } from '../../ui/Text';
+import { Row, useSurfaces } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
 
 interface SettledRowProps {
   question: Question;
-  /** The fold under it draws the hairline, so that the two read as one. */
-  leadsFold: boolean;
+  /** The row heads its event's fold, so it takes the event's title and the fold draws the divider. */
+  isGroupHeader: boolean;
 }
 
-export const SettledRow = memoRow(function SettledRow({ question, leadsFold }: SettledRowProps) {
-  const open = useOpenQuestion();
-  // Beside a result, an outcome that is only "Yes" would read as a second result.
-  const outcome = question.outcomeLabel !== strings.common.side.yes && outcomeName(question);
+export const SettledRow = memoRow(function SettledRow({ question, isGroupHeader }: SettledRowProps) {
+  const openQuestion = useOpenQuestion();
+  const title = isGroupHeader ? question.eventTitle : question.title;
+  const name = isGroupHeader ? getNameInEvent(question) : outcomeName(question);
+  // Beside a result, an outcome named "Yes" or a category named "Other" would read as a second result.
+  const outcome = name === strings.common.side.yes ? undefined : name;
+  const detail = dotted(question.category !== 'Other' && question.category, strings.common.source[question.source]);
   return (
     <Touchable
-      aria-label={dotted(question.title, outcome, useSpokenQuote(question.id, question), question.category)}
-      onPress={() => open(question)}
-      style={[useSurfaces().listRow, leadsFold && styles.lead]}
+      aria-label={dotted(title, outcome, useSpokenQuote(question.id, question), detail)}
+      onPress={() => openQuestion(question)}
+      style={[useSurfaces().listRow, isGroupHeader && styles.groupHeader]}
     >
       <Row gap="lg">
-        <Column fill gap="xxs">
-          <Text variant="bodyStrong">{question.title}</Text>
-          <Row wrap>
-            <Text variant="caption" tone="muted" style={styles.facts}>
-              {outcome && <Span tone="secondary">{outcome}</Span>}
-              {dotted(outcome && ' ', question.category)}
-            </Text>
-            <DossierBadge questionId={question.id} />
-          </Row>
-        </Column>
+        <QuestionSummary questionId={question.id} title={title} outcome={outcome} detail={detail} />
         <ResultBadge question={question} />
       </Row>
     </Touchable>
@@ -52,7 +45,6 @@ export const SiblingRow = memoRow(function SiblingRow({ question }: { question: 
 });
 
 const styles = StyleSheet.create({
-  lead: { paddingBottom: space.none, borderBottomWidth: 0 },
+  groupHeader: { paddingBottom: space.none, borderBottomWidth: 0 },
   sibling: { paddingLeft: space.lg },
-  facts: { flexShrink: 1 },
 });

@@ -6,18 +6,13 @@ import type { TouchableProps } from '../../ui/Touchable';
 import { StyleSheet } from 'react-native';
 
 import { DossierBadge } from '../../dossiers/DossierBadge';
-import { dotted } from '../../format/question';
-import { strings } from '../../strings';
+import { dotted, getNameInEvent } from '../../format/question';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useOpenQuestion } from '../hooks';
 import { PriceOrResult } from './prices';
 import { useSpokenQuote } from './rows';
-
-/** A bare "Yes" will do only where the question is the event's own title. */
-const nameWithinEvent = ({ title, eventTitle, outcomeLabel }: Question) =>
-  outcomeLabel === strings.common.side.yes && title !== eventTitle ? title : outcomeLabel;
 
 interface OutcomeLinkProps extends Pick<TouchableProps, 'style'> {
   question: Question;
@@ -35,7 +30,7 @@ export function OutcomeLink({
   children,
 }: PropsWithChildren<OutcomeLinkProps>) {
   const open = useOpenQuestion();
-  const name = nameWithinEvent(question);
+  const name = getNameInEvent(question);
   return (
     <Touchable
       aria-label={dotted(name, useSpokenQuote(question.id, question), footnote)}
@@ -44,7 +39,7 @@ export function OutcomeLink({
     >
       <Row gap="md">
         <Row fill wrap>
-          <Text variant="bodyStrong" style={styles.name}>
+          <Text variant="bodyStrong" proportional style={styles.name}>
             {name}
           </Text>
           <DossierBadge questionId={question.id} />

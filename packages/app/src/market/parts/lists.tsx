@@ -27,13 +27,18 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 interface MarketListProps<Item> extends FlashListProps<Item> {
   /** Where the list is a page at a time, its source. */
   pages?: PagedView<unknown>;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** A list of market data that can be pulled to refresh, and loads its next page before the reader gets there. */
-export function MarketList<Item>({ pages, ...props }: MarketListProps<Item>) {
+export function MarketList<Item>({ pages, scrollResetKey, ...props }: MarketListProps<Item>) {
   const { queryClient } = useServices().market;
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [scrollResetKey]);
   return (
     <FlashList
       ref={listRef}
