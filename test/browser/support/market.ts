@@ -1,0 +1,63 @@
+import { expect } from '@playwright/test';
+
+import { DAY } from '@foreword/domain/time';
+import { openTab, tap } from './steps';
+
+export const getButtons = (scope, name) => scope.getByRole('button', { name });
+
+export const getQuestionRows = (scope) => getButtons(scope, / · (price \d+|no price|Resolved|Void|Closed)/);
+
+export const getLobbySection = (page, name) => page.getByRole('region', { name });
+
+export const getBanner = (page) => page.getByRole('status').filter({ hasText: 'Last updated' });
+
+export const getLabels = (locator) => locator.evaluateAll((elements) => elements.map(({ ariaLabel }) => ariaLabel));
+
+export const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+
+export async function openLobby(page) {
+  await page.goto('/');
+  await expect(getQuestionRows(getLobbySection(page, 'Most traded today'))).toHaveCount(3);
+}
+
+export async function openFedEvent(page) {
+  await openTab(page, 'Programmes');
+  await tap(page, /^Fed meetings/);
+  await tap(page, /^Fed decision in March\?/);
+  await expect(page.getByRole('heading', { name: '5 outcomes' })).toBeVisible();
+}
+
+export async function searchProgrammes(page, query) {
+  await openTab(page, 'Programmes');
+  await page.getByRole('searchbox').fill(query);
+}
+
+/** Scrolls the list in view until `locator` is on the screen. A virtual list mounts it only then. */
+export async function scrollUntilVisible(page, locator) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(locator).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+}
+
+/** Sets airplane mode, which outlasts a reload. */
+export async function setOffline(page, isOffline) {
+  await tap(page, 'Developer panel');
+  await page.getByRole('switch', { name: 'Go offline' }).setChecked(isOffline);
+  await tap(page, 'Hide the panel');
+}
+
+export async function restartOffline(page, { daysLater = 0 } = {}) {
+  await setOffline(page, true);
+  // Settings shows the cache's size only once pending writes are stored.
+  await openTab(page, 'Lobby');
+  await tap(page, 'Settings');
+  await expect(getButtons(page, /^Clear market cache .*(B|Empty)$/)).toBeVisible();
+  if (daysLater > 0) await page.clock.setSystemTime(Date.now() + daysLater * DAY);
+  await page.reload();
+}
+
+/** Passes the server's answers for `url` through `transform`. */
+export const transformAnswers = (page, url, transform) =>
+  page.route(url, async (route) => route.fulfill({ json: transform(await (await route.fetch()).json()) }));
