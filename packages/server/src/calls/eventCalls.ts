@@ -10,7 +10,8 @@ import { z } from 'zod';
 
 import { compareOutcomes } from '@foreword/domain/market';
 import { MINUTE, toInstant } from '@foreword/domain/time';
-import { compareText, oldestFetch, summarise, toEvent, TOP_OUTCOMES, toQuestion } from '../store/events';
+import { unpackEvent } from '../store/catalogue';
+import { compareText, oldestFetch, summarise, toEvent, toQuestion } from '../store/events';
 import { unpack } from '../store/packed';
 import { cursorCodec } from './cursor';
 import { notFound, requireCatalogue } from './refusals';
@@ -72,9 +73,7 @@ export function eventCalls({ store, clock }: Parts, desk: Desk): Pick<Calls, 'ev
       const ahead = unionBy<StoredEvent | MarketEvent, string>(held, settled, ({ id }) => id)
         .filter(isAhead)
         .sort((a, b) => comparePlaces(placeOf(a), placeOf(b)));
-      const items = ahead
-        .slice(0, PAGE_SIZE)
-        .map((event) => ('packed' in event ? toEvent(event, unpack(event.packed, 0, TOP_OUTCOMES)) : event));
+      const items = ahead.slice(0, PAGE_SIZE).map((event) => ('packed' in event ? unpackEvent(event) : event));
       const last = ahead.length > PAGE_SIZE ? items.at(-1) : undefined;
       return {
         items,

@@ -1,19 +1,17 @@
 import type { Category } from '@foreword/domain/market';
 import type { Parts } from '../parts';
-import type { Outcome } from '../sources/source';
-import type { StoredEvent } from '../store/catalogue';
 import type { VaultEntry } from '../store/vault';
 import type { Calls } from './calls';
 
-import { countBy, orderBy, pick } from 'es-toolkit';
+import { countBy, pick } from 'es-toolkit';
 import { z } from 'zod';
 
 import { CATEGORIES } from '@foreword/domain/market';
 import { instantSchema } from '@foreword/domain/time';
-import { headingText, outcomeTexts } from '../store/catalogue';
-import { oldestFetch, toEvent, TOP_OUTCOMES } from '../store/events';
-import { unpack, unpackOne } from '../store/packed';
-import { wordsOf } from '../store/wordIndex';
+import { unpackEvent } from '../store/catalogue';
+import { oldestFetch } from '../store/events';
+import { rankOutcomesByMatch } from '../store/eventWords';
+import { unpackOne } from '../store/packed';
 import { cursorCodec } from './cursor';
 import { RankedPages } from './rankedPages';
 import { requireCatalogue } from './refusals';
@@ -24,17 +22,6 @@ const vaultCursors = cursorCodec(z.object({ settledAt: instantSchema, eventId: z
 
 const ifIn = <Item extends { category: Category }>(category: Category | undefined, item: Item | undefined) =>
   !category || item?.category === category ? item : undefined;
-
-/** Outcomes with the words that the event's own heading lacks come first: they are why it was found. */
-function matchingFirst(event: StoredEvent, prefixes: string[][]): Outcome[] {
-  const lacking = (sought: string[][], text: string) => {
-    const words = wordsOf(text);
-    return sought.filter((any) => !any.some((prefix) => words.some((word) => word.startsWith(prefix))));
-  };
-  const sought = lacking(prefixes, headingText(event));
-  if (sought.length === 0) return unpack(event.packed, 0, TOP_OUTCOMES);
-  return orderBy(unpack(event.packed), [(outcome) => lacking(sought, outcomeTexts(outcome).join(' ')).length], ['asc']);
-}
 
 /** The lists that the store answers alone. */
 export function listCalls({ store }: Parts): Pick<Calls, 'lobby' | 'categories' | 'series' | 'search' | 'vault'> {
@@ -68,7 +55,7 @@ export function listCalls({ store }: Parts): Pick<Calls, 'lobby' | 'categories' 
       const { catalogue } = store;
       const { has, prefixes } = catalogue.words.match(q);
       const page = searchPages.page(cursor, (slot) => (has(slot) ? ifIn(category, catalogue.at(slot)) : undefined));
-      const items = page.items.map((event) => toEvent(event, matchingFirst(event, prefixes)));
+      const items = page.items.map((event) => unpackEvent(event, rankOutcomesByMatch(event.words, prefixes)));
       return { items, nextCursor: page.nextCursor, fetchedAt: ageOf(items) };
     },
 

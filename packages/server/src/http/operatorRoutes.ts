@@ -35,5 +35,5 @@ export function addOperatorRoutes(app: FastifyInstance, parts: Parts) {
   });
 
   const document = once(() => prepareAnswer(openApiDocument(), 3600));
-  app.get('/openapi.json', async (request, reply) => sendAnswer(request, reply, await document()));
+  app.get('/openapi.json', (request, reply) => sendAnswer(request, reply, document()));
 }

@@ -1,12 +1,9 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gzipSync } from 'node:zlib';
 
 import { negotiate } from '@fastify/accept-negotiator';
-
-const compress = promisify(gzip);
 
 /** An answer with all its work done, so that sending it again costs almost nothing. */
 export interface ReadyAnswer {
@@ -17,13 +14,13 @@ export interface ReadyAnswer {
 }
 
 /** Shared caches may keep the answer for `sharedSeconds`. A phone always asks again, with the tag. */
-export async function prepareAnswer(answer: unknown, sharedSeconds: number): Promise<ReadyAnswer> {
+export function prepareAnswer(answer: unknown, sharedSeconds: number): ReadyAnswer {
   const plain = Buffer.from(JSON.stringify(answer));
   const tag = `"${hash('sha1', plain, 'base64url')}"`;
   return {
     plain,
     // zlib returns a view of a much larger buffer, which a copy lets go.
-    gzipped: Buffer.from(await compress(plain)),
+    gzipped: Buffer.from(gzipSync(plain)),
     tag,
     headers: {
       etag: `W/${tag}`,

@@ -1,40 +1,43 @@
-import type { Question } from '@foreword/domain/market';
+import type { MarketEvent, Question } from '@foreword/domain/market';
 import type { Listing, Outcome } from '../sources/source';
-import type { EventSummary, Heading } from './events';
+import type { EventSummary } from './events';
+import type { EventWords } from './eventWords';
 import type { Packed } from './packed';
 
-import { unionBy, uniq } from 'es-toolkit';
+import { difference, range, unionBy } from 'es-toolkit';
 
 import { compareOutcomes } from '@foreword/domain/market';
-import { summarise, toQuestion } from './events';
+import { summarise, toEvent, TOP_OUTCOMES, toQuestion } from './events';
+import { buildEventWords, listWords } from './eventWords';
 import { biggestMove } from './lobby';
 import { pack, unpack, unpackOne } from './packed';
-import { WordIndex, wordsOf } from './wordIndex';
+import { WordIndex } from './wordIndex';
 
 export interface StoredEvent extends EventSummary {
   biggestMove: number;
-  /** What a search can find it by, with spaces between. */
-  words: string;
+  words: EventWords;
   /** In ranked order, like `packed`. */
   questionIds: string[];
   packed: Packed<Outcome>;
 }
 
-export const headingText = ({ seriesTitle, title }: Heading) => `${seriesTitle} ${title}`;
-export const outcomeTexts = ({ title, outcomeLabel, sideNames }: Outcome) => [title, outcomeLabel, sideNames?.no ?? ''];
-
-function toStored(listing: Listing): StoredEvent {
+function toStored(listing: Listing, previous: StoredEvent | undefined): StoredEvent {
   const ranked = listing.outcomes.toSorted(compareOutcomes);
+  // `slotOfQuestion` retains the id strings of `previous`, so reusing them avoids a second copy of each on the heap.
+  const previousIds = new Map(previous?.questionIds.map((id) => [id, id]));
   return {
-    ...summarise(listing),
     biggestMove: Math.abs(biggestMove(ranked)?.priceChange24h ?? 0),
-    words: wordsOf([headingText(listing), ...uniq(listing.outcomes.flatMap(outcomeTexts))].join(' '))
-      .sort()
-      .join(' '),
-    questionIds: ranked.map(({ id }) => id),
+    words: buildEventWords(listing, ranked),
+    questionIds: ranked.map(({ id }) => previousIds.get(id) ?? id),
     packed: pack(ranked),
+    // Last, because a spread that comes first makes V8 give every record a hidden class of its own.
+    ...summarise(listing),
   };
 }
+
+/** The event as the API serves it, with the first few of `outcomeIndexes` as its top outcomes. */
+export const unpackEvent = (event: StoredEvent, outcomeIndexes = range(event.outcomeCount)): MarketEvent =>
+  toEvent(event, unpack(event.packed, outcomeIndexes.slice(0, TOP_OUTCOMES)));
 
 /** Every event that is open or awaits a result. Each keeps one numbered slot, by which indexes and rankings know it. */
 export class Catalogue {
@@ -81,16 +84,14 @@ export class Catalogue {
 
     const held = this.event(listing.id);
     const kept = held?.questionIds.some((id) => !ids.has(id)) ? unpack(held.packed) : [];
-    this.put(toStored({ ...listing, outcomes: unionBy(listing.outcomes, kept, ({ id }) => id) }));
+    this.put(toStored({ ...listing, outcomes: unionBy(listing.outcomes, kept, ({ id }) => id) }, held));
   }
 
   put(event: StoredEvent) {
     const slot = this.slotOfEvent.get(event.id) ?? this.freeSlots.pop() ?? this.slots.length;
-    const held = this.slots[slot];
-    if (held?.words !== event.words) {
-      if (held) this.words.remove(slot, held.words.split(' '));
-      this.words.add(slot, event.words.split(' '));
-    }
+    const [oldWords, newWords] = [listWords(this.slots[slot]?.words ?? ''), listWords(event.words)];
+    this.words.remove(slot, difference(oldWords, newWords));
+    this.words.add(slot, difference(newWords, oldWords));
     this.slots[slot] = event;
     this.slotOfEvent.set(event.id, slot);
     for (const id of event.questionIds) this.slotOfQuestion.set(id, slot);
@@ -101,13 +102,13 @@ export class Catalogue {
     if (!event) return;
     this.slotOfQuestion.delete(id);
     const outcomes = unpack(event.packed).filter((outcome) => outcome.id !== id);
-    if (outcomes.length > 0) this.put(toStored({ ...event, outcomes }));
+    if (outcomes.length > 0) this.put(toStored({ ...event, outcomes }, event));
     else this.removeEvent(event);
   }
 
   removeEvent({ id, words, questionIds }: StoredEvent) {
     const slot = this.slotOf(id);
-    this.words.remove(slot, words.split(' '));
+    this.words.remove(slot, listWords(words));
     for (const questionId of questionIds) this.slotOfQuestion.delete(questionId);
     this.slotOfEvent.delete(id);
     this.slots[slot] = undefined;

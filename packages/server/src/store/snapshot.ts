@@ -16,7 +16,7 @@ import split from 'split2';
 import { splitMarketId } from '@foreword/domain/market';
 
 /** Raise this when a stored record changes shape: an older snapshot is then discarded. */
-const HEADER = 'foreword snapshot 1';
+const HEADER = 'foreword snapshot 2';
 const LINES_PER_WRITE = 50;
 
 type InText<Item> = Omit<Item, 'packed'> & { packed: string };

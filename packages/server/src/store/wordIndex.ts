@@ -2,7 +2,7 @@ import { deburr, range, uniq } from 'es-toolkit';
 import SearchableMap from 'minisearch/SearchableMap';
 
 const MIN_LETTERS_FOR_A_TYPO = 4;
-const APOSTROPHES_AND_THOUSANDS = /['’]|(?<=\d),(?=\d{3})/g;
+const APOSTROPHES_AND_THOUSANDS = /['\u2019]|(?<=\d),(?=\d{3})/g;
 const INITIALS = /\b(?:[a-z]\.){2,}/g;
 
 /** Case, accents and punctuation never decide a match: "U.S.", "Pokémon" and "100,000" are us, pokemon and 100000. */

@@ -58,7 +58,7 @@ export function createSeriesDirectory({ calls, client, clock, tally }: Context<C
     list: async (): Promise<SeriesListing[]> => {
       await prepare('background');
       const fetchedAt = toInstant(readAt ?? clock.now());
-      return mapInSlices([...known.values()], (series) => ({ ...series, fetchedAt }));
+      return mapInSlices([...known.values()], ({ id, title, category }) => ({ id, title, category, fetchedAt }));
     },
     forget: () => {
       readAt = reading = undefined;

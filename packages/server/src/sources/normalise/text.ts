@@ -28,7 +28,7 @@ const TIDYING: [pattern: RegExp, replacement: string][] = [
 
 const VENUE_HOST = /(?:kalshi|polymarket)[\w-]{0,63}\.[a-z]/i;
 /** With or without a scheme, mail addresses too, and short of any punctuation that follows. */
-const ADDRESS = /(?:https?:\/\/|(?<![\w.@-]))[\w.@-]*\w(?::\d+)?(?:[/?#](?:\S*[^\s.,;:!?'"”’)\]])?)?/gi;
+const ADDRESS = /(?:https?:\/\/|(?<![\w.@-]))[\w.@-]*\w(?::\d+)?(?:[/?#](?:\S*[^\s.,;:!?'"\u201d\u2019)\]])?)?/gi;
 /** "Kalshi.The" is two sentences run together. */
 const SENTENCE_BREAK = /^\w+\.[A-Z][a-z]*$/;
 
