@@ -1,9 +1,10 @@
 import { countBy, range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 
-import { HOUR, MINUTE, SECOND } from '@foreword/domain/time';
+import { buildRequestPath } from '@foreword/domain/market';
+import { HOUR, MINUTE, SECOND, toInstant } from '@foreword/domain/time';
 import { QUESTIONS } from '../../dev/market/samples';
-import { addressOf, startRig } from './rig';
+import { startRig } from './rig';
 import { numberedEvents } from './stock';
 
 const from = (client) => ({ 'x-forwarded-for': client });
@@ -16,7 +17,9 @@ describe("the source's budget", () => {
     clock.advance(HOUR);
     const asked = exchange.requestCount();
 
-    expect(await tally(range(100).map(() => get(addressOf(name, { id: QUESTIONS.fedCut }))))).toEqual({ 200: 100 });
+    expect(await tally(range(100).map(() => get(buildRequestPath(name, { id: QUESTIONS.fedCut }))))).toEqual({
+      200: 100,
+    });
     expect(exchange.requestCount() - asked).toBe(1);
   });
 
@@ -26,19 +29,40 @@ describe("the source's budget", () => {
       pace: { source: { requestsPerSecond: 4 } },
     });
 
-    expect(await tally(range(100).map((n) => get(addressOf('depth', { id: `kalshi:Q${n}` }))))).toEqual({ 200: 100 });
+    expect(await tally(range(100).map((n) => get(buildRequestPath('depth', { id: `kalshi:Q${n}` }))))).toEqual({
+      200: 100,
+    });
     expect(exchange.requestCount('/orderbook')).toBeLessThan(25);
+  });
+
+  it('waits for a queued batch of ladders instead of returning expired ones', async () => {
+    const pace = { staleTimeout: 1, source: { requestsPerSecond: 20 } };
+    const { call, clock } = await startRig({ stock: numberedEvents(150), pace });
+    const fetchLadders = () => Promise.all(range(150).map((index) => call('depth', { id: `kalshi:Q${index}` })));
+    await fetchLadders();
+    clock.advance(30 * SECOND);
+
+    expect(countBy(await fetchLadders(), ({ fetchedAt }) => fetchedAt)).toEqual({ [toInstant(clock.now())]: 150 });
+  });
+
+  it("limits one client's Polymarket ladders, which cannot be batched", async () => {
+    const { get } = await startRig({ env: { ...BEHIND_A_PROXY, RATE_LIMIT: '20' } });
+    const getLadder = (id, client) => get(buildRequestPath('depth', { id }), from(client));
+    const ids = [QUESTIONS.tradeDeal, QUESTIONS.teams, QUESTIONS.overUnder];
+
+    expect(await tally(ids.map((id) => getLadder(id, '203.0.113.1')))).toEqual({ 200: 2, 429: 1 });
+    expect(await tally(ids.map((id) => getLadder(id, '203.0.113.2')))).toEqual({ 200: 3 });
   });
 
   it("goes only so far on one client's made-up ids, and still serves everything else", async () => {
     const { clock, exchange, get } = await startRig({ env: BEHIND_A_PROXY });
-    const madeUp = (n) => get(addressOf('question', { id: `kalshi:MADE-UP-${n}` }), from('203.0.113.1'));
+    const madeUp = (n) => get(buildRequestPath('question', { id: `kalshi:MADE-UP-${n}` }), from('203.0.113.1'));
     const asked = exchange.requestCount();
 
     expect(await tally(range(100).map(madeUp))).toEqual({ 404: 20, 429: 80 });
     expect(exchange.requestCount() - asked).toBeLessThanOrEqual(40);
-    expect((await get(addressOf('question', { id: QUESTIONS.archived }), from('203.0.113.2'))).status).toBe(200);
-    expect((await get(addressOf('history', { id: QUESTIONS.fedCut }), from('203.0.113.1'))).status).toBe(200);
+    expect((await get(buildRequestPath('question', { id: QUESTIONS.archived }), from('203.0.113.2'))).status).toBe(200);
+    expect((await get(buildRequestPath('history', { id: QUESTIONS.fedCut }), from('203.0.113.1'))).status).toBe(200);
 
     clock.advance(MINUTE + SECOND);
     expect((await madeUp(100)).status).toBe(404);
@@ -46,7 +70,7 @@ describe("the source's budget", () => {
 
   it("goes only so far on one client's walk through real questions", async () => {
     const { get } = await startRig({ stock: numberedEvents(100), env: BEHIND_A_PROXY });
-    const tape = (n, client) => get(addressOf('trades', { id: `kalshi:Q${n}` }), from(client));
+    const tape = (n, client) => get(buildRequestPath('trades', { id: `kalshi:Q${n}` }), from(client));
 
     expect(await tally(range(99).map((n) => tape(n, '203.0.113.1')))).toEqual({ 200: 60, 429: 39 });
     expect((await tape(99, '203.0.113.2')).status).toBe(200);
@@ -55,7 +79,9 @@ describe("the source's budget", () => {
   it('refuses at once what its queue has no room for', async () => {
     const pace = { source: { requestsPerSecond: 4, queueLimit: 4 } };
     const { get } = await startRig({ stock: numberedEvents(60), env: BEHIND_A_PROXY, pace });
-    const requests = range(60).map((n) => get(addressOf('trades', { id: `kalshi:Q${n}` }), from(`203.0.113.${n}`)));
+    const requests = range(60).map((n) =>
+      get(buildRequestPath('trades', { id: `kalshi:Q${n}` }), from(`203.0.113.${n}`)),
+    );
 
     expect(Object.keys(await tally(requests))).toEqual(['200', '503']);
   });

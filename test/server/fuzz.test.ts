@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { API, apiErrorSchema, CATEGORIES } from '@foreword/domain/market';
+import { API, apiErrorSchema, buildRequestPath, CATEGORIES } from '@foreword/domain/market';
 import { EVENTS, QUESTIONS, SERIES } from '../../dev/market/samples';
-import { addressOf, startRig } from './rig';
+import { startRig } from './rig';
 
 const SEED = 2027;
 
@@ -56,7 +56,7 @@ it('answers any input to any call in its schema, or refuses it with a message', 
   const answered = new Set();
 
   const property = fc.asyncProperty(aCall, async ([name, input]) => {
-    const response = await get(addressOf(name, input));
+    const response = await get(buildRequestPath(name, input));
     expect([200, 400, 404]).toContain(response.status);
     (response.ok ? API[name].answer : apiErrorSchema).parse(await response.json());
     if (response.ok) answered.add(name);

@@ -2,12 +2,13 @@ import { readFile, writeFile } from 'node:fs/promises';
 
 import { describe, expect, it } from 'vitest';
 
+import { buildRequestPath } from '@foreword/domain/market';
 import { HOUR, MINUTE, SECOND, toInstant } from '@foreword/domain/time';
 import { snapshotPath } from '@foreword/server/store/snapshot';
 import { EXCHANGE_FAULTS } from '../../dev/market/commands';
 import { QUESTIONS } from '../../dev/market/samples';
 import { EVERY_CALL } from './everyCall';
-import { addressOf, eventually, idsOf, RESTLESS, startRig, temporaryFolder } from './rig';
+import { eventually, idsOf, RESTLESS, startRig, temporaryFolder } from './rig';
 import { numberedEvents } from './stock';
 
 const inject = (fault, source) => (exchange) => exchange.command({ type: 'fault', at: 'exchange', fault, source });
@@ -77,13 +78,13 @@ describe('when the sources misbehave', () => {
   });
 
   it('keeps no reader waiting on a source that hangs', async () => {
-    const rig = await startRig({ pace: { patience: 10, deadline: 10, source: { timeout: HOUR } } });
+    const rig = await startRig({ pace: { staleTimeout: 10, deadline: 10, source: { timeout: HOUR } } });
     const { call, clock, exchange, get } = rig;
     const fetchedAt = toInstant(clock.now());
     inject('timeout')(exchange);
     clock.advance(HOUR);
 
-    const never = await get(addressOf('depth', { id: QUESTIONS.fedCut }));
+    const never = await get(buildRequestPath('depth', { id: QUESTIONS.fedCut }));
 
     expect([never.status, never.headers.get('retry-after')]).toEqual([503, '5']);
     expect(await call('lookup', { ids: `${QUESTIONS.fedCut},${QUESTIONS.archived}` })).toMatchObject({
@@ -91,6 +92,15 @@ describe('when the sources misbehave', () => {
       missing: [],
       unavailable: [QUESTIONS.archived],
     });
+  });
+
+  it('returns the last good ladder when its source hangs', async () => {
+    const { call, clock, exchange } = await startRig({ pace: { ladderStaleTimeout: 10, source: { timeout: HOUR } } });
+    const lastGood = await call('depth', { id: QUESTIONS.fedCut });
+    inject('timeout')(exchange);
+    clock.advance(HOUR);
+
+    expect(await call('depth', { id: QUESTIONS.fedCut })).toEqual(lastGood);
   });
 
   it('serves one source while the other is down from the start', async () => {

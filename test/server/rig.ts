@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished } from 'vitest';
 
-import { API } from '@foreword/domain/market';
+import { API, buildRequestPath } from '@foreword/domain/market';
 import { DAY, SECOND } from '@foreword/domain/time';
 import { LIVE_PACE } from '@foreword/server/pace';
 import { startServer } from '@foreword/server/server';
@@ -14,7 +14,7 @@ import { startExchange } from '../../dev/market/exchange/exchange';
 const QUICK_SOURCE = { requestsPerSecond: 1000, queueLimit: 1000, retries: 0, firstBackOff: 0, longestBackOff: 0 };
 
 /** Long enough that a busy machine never passes for a hung source. */
-const UNHURRIED = { sweepBack: 90 * DAY, patience: 30 * SECOND, deadline: 30 * SECOND };
+const LONG_TIMEOUTS = { staleTimeout: 30 * SECOND, ladderStaleTimeout: 30 * SECOND, deadline: 30 * SECOND };
 
 /** Every job runs again as soon as it has had a short rest. */
 export const RESTLESS = {
@@ -29,12 +29,6 @@ export const eventually = (read) => expect.poll(read, { timeout: 45 * SECOND });
 
 export const idsOf = (items) => items.map(({ id }) => id);
 
-export function addressOf(name, { id, ...query } = {}) {
-  const given = Object.entries(query).filter(([, value]) => value !== undefined);
-  const path = API[name].path.replace(':id', () => encodeURIComponent(id));
-  return given.length > 0 ? `${path}?${new URLSearchParams(given)}` : path;
-}
-
 export async function temporaryFolder() {
   const folder = await mkdtemp(join(tmpdir(), 'foreword-'));
   onTestFinished(() => rm(folder, { recursive: true }));
@@ -46,8 +40,8 @@ export function readerOf(url) {
 
   /** The answer to a call, checked against its schema. */
   async function call(name, input) {
-    const response = await get(addressOf(name, input));
-    expect(response.status, addressOf(name, input)).toBe(200);
+    const response = await get(buildRequestPath(name, input));
+    expect(response.status, buildRequestPath(name, input)).toBe(200);
     return API[name].answer.parse(await response.json());
   }
 
@@ -58,7 +52,7 @@ export function readerOf(url) {
     return [...items, ...(await everyPage(name, { ...input, cursor }, betweenPages))];
   }
 
-  return { get, call, everyPage, statusOf: async (name, input) => (await get(addressOf(name, input))).status };
+  return { get, call, everyPage, statusOf: async (name, input) => (await get(buildRequestPath(name, input))).status };
 }
 
 /** The real server on the stand-in exchange, with a clock that moves only when told. All of it ends with the test. */
@@ -74,7 +68,13 @@ export async function startRig({ stock, env, pace, before = () => {}, cold = fal
   const server = await startServer({
     settings: readSettings({ ...exchange.env, ...defaults, ...env }),
     clock,
-    pace: { ...LIVE_PACE, ...UNHURRIED, ...pace, source: { ...LIVE_PACE.source, ...QUICK_SOURCE, ...pace?.source } },
+    pace: {
+      ...LIVE_PACE,
+      sweepBack: 90 * DAY,
+      ...LONG_TIMEOUTS,
+      ...pace,
+      source: { ...LIVE_PACE.source, ...QUICK_SOURCE, ...pace?.source },
+    },
   });
   onTestFinished(server.close);
   if (!cold) await server.refresh();

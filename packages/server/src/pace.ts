@@ -20,7 +20,9 @@ export interface Pace {
   /** Before a failed job runs again. */
   retryAfter: number;
   /** How long a reader waits for a source before getting the last good copy. */
-  patience: number;
+  staleTimeout: number;
+  /** The same for a ladder: long enough for a full queue of batches to drain, and shorter than `deadline`. */
+  ladderStaleTimeout: number;
   /** How long a reader waits when there is no copy, before getting a 503. */
   deadline: number;
 }
@@ -33,6 +35,7 @@ export const LIVE_PACE: Pace = {
   sweepBack: 3 * DAY,
   auditEvery: DAY,
   retryAfter: 30 * SECOND,
-  patience: 2 * SECOND,
+  staleTimeout: 2 * SECOND,
+  ladderStaleTimeout: 7.5 * SECOND,
   deadline: 8 * SECOND,
 };

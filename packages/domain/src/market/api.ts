@@ -97,3 +97,13 @@ export const API = {
 export type CallName = keyof typeof API;
 export type CallInput<Name extends CallName> = z.input<(typeof API)[Name]['input']>;
 export type CallAnswer<Name extends CallName> = z.output<(typeof API)[Name]['answer']>;
+
+/** The path and query string of a call. Fields of `input` that are undefined are omitted. */
+export function buildRequestPath(name: CallName, input: Record<string, string | undefined> = {}): string {
+  const { id = '', ...query } = input;
+  const path = API[name].path.replace(':id', encodeURIComponent(id));
+  const pairs = Object.entries(query).flatMap(([field, value]) =>
+    value === undefined ? [] : `${field}=${encodeURIComponent(value)}`,
+  );
+  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+}

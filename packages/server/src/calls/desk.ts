@@ -24,7 +24,7 @@ export class Desk {
   private readonly copies: LRUCache<string, Uint8Array, () => Promise<unknown>>;
 
   constructor(private readonly parts: Parts) {
-    const { settings, clock, pace } = parts;
+    const { settings, clock } = parts;
     this.known = new FairShare(Math.ceil(settings.rateLimit * SHARE_OF_RATE_LIMIT.known), clock);
     this.unknown = new FairShare(Math.ceil(settings.rateLimit * SHARE_OF_RATE_LIMIT.unknown), clock);
     this.copies = new LRUCache({
@@ -32,7 +32,6 @@ export class Desk {
       sizeCalculation: (packed, key) => packed.length + key.length,
       ttlResolution: 0,
       perf: clock,
-      staleFetchTimeout: pace.patience,
       ignoreFetchAbort: true,
       fetchMethod: async (_key, _stale, { context: ask }) => pack([await ask()]),
     });
@@ -44,10 +43,15 @@ export class Desk {
     return source;
   }
 
-  /** One call serves everyone who asks within `ttl`. If it fails or drags, they get the last good copy. */
-  async copy<Answer>(key: string, ttl: number, ask: () => Promise<Answer>): Promise<Answer> {
+  /** Caches the result of `ask` for `ttl`. If `ask` fails or exceeds `staleFetchTimeout`, returns the expired copy. */
+  async copy<Answer>(
+    key: string,
+    ttl: number,
+    ask: () => Promise<Answer>,
+    staleFetchTimeout = this.parts.pace.staleTimeout,
+  ): Promise<Answer> {
     const allowStaleOnFetchRejection = this.copies.peek(key, { allowStale: true }) !== undefined;
-    const copy = this.copies.forceFetch(key, { ttl, context: ask, allowStaleOnFetchRejection });
+    const copy = this.copies.forceFetch(key, { ttl, context: ask, staleFetchTimeout, allowStaleOnFetchRejection });
     return unpackOne((await this.inTime(copy)) as Packed<Answer>);
   }
 
@@ -58,7 +62,7 @@ export class Desk {
 
   /** Waits briefly for something that the reader can do without. */
   ifQuick<Result>(call: Promise<Result>): Promise<Result | void> {
-    return pTimeout(call, { milliseconds: this.parts.pace.patience }).catch(noop);
+    return pTimeout(call, { milliseconds: this.parts.pace.staleTimeout }).catch(noop);
   }
 
   forget() {

@@ -9,7 +9,7 @@ import { readTape, tapeStart } from './tape';
 const FRESH_FOR = { depth: 15 * SECOND, trades: 15 * SECOND, history: 5 * MINUTE };
 
 export const questionCalls = (
-  { clock }: Parts,
+  { clock, pace }: Parts,
   desk: Desk,
   questions: Questions,
 ): Pick<Calls, 'question' | 'lookup' | 'depth' | 'trades' | 'history'> => ({
@@ -19,7 +19,10 @@ export const questionCalls = (
 
   async depth({ id }, client) {
     const question = await questions.confirmed(id, client);
-    return desk.copy(`depth ${id}`, FRESH_FOR.depth, () => desk.sourceOf(id).depth(question));
+    const source = desk.sourceOf(id);
+    const fetchDepth = () =>
+      source.batchesDepth ? source.depth(question) : desk.known.run(client, () => source.depth(question));
+    return desk.copy(`depth ${id}`, FRESH_FOR.depth, fetchDepth, pace.ladderStaleTimeout);
   },
 
   async trades({ id, side, ...query }, client) {

@@ -65,6 +65,8 @@ export class CursorRefused extends Error {}
  */
 export interface Source {
   readonly name: SourceName;
+  /** Whether concurrent `depth` calls share one request. */
+  readonly batchesDepth: boolean;
 
   /** The series that the source lists in their own right, with or without open events. */
   series: () => Promise<SeriesListing[]>;

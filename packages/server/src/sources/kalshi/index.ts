@@ -21,6 +21,7 @@ export function createKalshi({ url, clock, pace }: { url: string; clock: Clock; 
 
   return {
     name: 'kalshi',
+    batchesDepth: true,
     series: directory.list,
     ...createCatalogue(context, reader),
     depth: createDepth(context),

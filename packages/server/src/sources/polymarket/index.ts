@@ -23,6 +23,7 @@ export function createPolymarket({ clock, pace, ...hosts }: Hosts & { clock: Clo
 
   return {
     name: 'polymarket',
+    batchesDepth: false,
     // Its series come only with their events.
     series: () => Promise.resolve([]),
     ...catalogue,
