@@ -1,18 +1,20 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, watch } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { snapshotPath } from '@foreword/server/store/snapshot';
 import { startExchange } from '../../dev/market/exchange/exchange';
 import { eventually, readerOf, startRig, temporaryFolder } from './rig';
 import { numberedEvents } from './stock';
 
+beforeAll(() => void execFileSync('npm', ['run', 'preserver']));
+
 async function launch(env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'packages/server/src/main.ts'], {
+  const child = spawn(process.execPath, ['packages/server/build/server.cjs'], {
     env: { PORT: '0', DATA_DIR: await temporaryFolder(), ...env },
   });
   onTestFinished(() => void child.kill('SIGKILL'));
@@ -71,5 +73,23 @@ describe('the server process', () => {
 
     expect(await text(child.stderr)).toMatch(/^PORT must be .*\nSOURCES must be .*\n$/);
     expect(await exitCode).toBe(1);
+  });
+
+  it('exits with a message when DATA_DIR cannot be created', async () => {
+    const exchange = await startExchange();
+    onTestFinished(exchange.close);
+    const { child, exitCode } = await launch({ ...exchange.env, DATA_DIR: 'package.json/data' });
+
+    expect([await text(child.stderr), await exitCode]).toEqual([
+      'DATA_DIR must be a writable directory (ENOTDIR).\n',
+      1,
+    ]);
+  });
+
+  it('exits with a message when PORT is in use', async () => {
+    const { exchange, server } = await startRig({ cold: true });
+    const { child, exitCode } = await launch({ ...exchange.env, PORT: new URL(server.url).port });
+
+    expect([await text(child.stderr), await exitCode]).toEqual([expect.stringMatching(/^PORT is in use\..*\n$/), 1]);
   });
 });

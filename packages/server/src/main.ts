@@ -2,19 +2,21 @@ import { LIVE_PACE } from './pace';
 import { startServer } from './server';
 import { BadSettings, readSettings } from './settings';
 
-function explain(error: unknown): string {
+/** Rethrows an `error` that no setting explains. */
+function describeStartupError(error: unknown): string {
   if (error instanceof BadSettings) return error.message;
   const { code, syscall } = error as NodeJS.ErrnoException;
-  if (code === 'EADDRINUSE') return 'That port is in use. Stop what holds it, or set PORT to another.';
-  if (syscall === 'listen' || syscall === 'getaddrinfo') return `Cannot listen there (${code}). Check HOST and PORT.`;
+  if (code === 'EADDRINUSE') return 'PORT is in use. Stop the process that holds it, or set another PORT.';
+  if (syscall === 'listen' || syscall === 'getaddrinfo') return `Cannot listen on HOST and PORT (${code}).`;
   throw error;
 }
 
-try {
+async function main() {
   const server = await startServer({ settings: readSettings(process.env), clock: Date, pace: LIVE_PACE });
-  process.on('SIGHUP', () => void server.refresh());
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => void server.close());
-} catch (error) {
-  console.error(explain(error));
-  process.exitCode = 1;
 }
+
+main().catch((error: unknown) => {
+  console.error(describeStartupError(error));
+  process.exitCode = 1;
+});

@@ -3,11 +3,14 @@ import type { Log } from './log';
 import type { Pace } from './pace';
 import type { Settings } from './settings';
 
+import { access, constants, mkdir } from 'node:fs/promises';
+
 import { once } from 'es-toolkit';
 import PQueue from 'p-queue';
 
 import { listen } from './http/listen';
 import { createLog } from './log';
+import { BadSettings } from './settings';
 import { openSources } from './sources';
 import { loadSnapshot } from './store/snapshot';
 import { Store } from './store/store';
@@ -19,6 +22,16 @@ export interface Server {
   refresh: () => Promise<void>;
   /** Answers the requests in hand, then writes the snapshot. */
   close: () => Promise<void>;
+}
+
+/** Without this check, a bad DATA_DIR would show only as a warning at the first snapshot, minutes after the start. */
+async function ensureWritable(dataDir: string) {
+  try {
+    await mkdir(dataDir, { recursive: true });
+    await access(dataDir, constants.W_OK);
+  } catch (error) {
+    throw new BadSettings(`DATA_DIR must be a writable directory (${(error as NodeJS.ErrnoException).code}).`);
+  }
 }
 
 async function openStore({ dataDir, sources }: Settings, clock: Clock, log: Log): Promise<Store> {
@@ -34,6 +47,7 @@ async function openStore({ dataDir, sources }: Settings, clock: Clock, log: Log)
 export async function startServer(options: { settings: Settings; clock: Clock; pace: Pace }): Promise<Server> {
   const { settings, clock, pace } = options;
   const log = createLog(settings.logLevel);
+  await ensureWritable(settings.dataDir);
   const store = await openStore(settings, clock, log);
   const sources = openSources({ settings, clock, pace: pace.source });
   const parts = { settings, clock, pace, log, sources, store };

@@ -28,6 +28,8 @@ export async function listen(parts: Parts) {
   const app = fastify({
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     requestTimeout: 30 * SECOND,
+    // A request that arrives on an open connection during shutdown gets its normal response.
+    return503OnClosing: false,
     routerOptions: { maxParamLength: 1024 },
     frameworkErrors: errorHandler(log),
   });

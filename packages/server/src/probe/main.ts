@@ -4,7 +4,7 @@ import { LIVE_SOURCE_PACE } from '../sources/pace';
 import { isSound, probe } from './probe';
 import { describeFinding } from './report';
 
-async function probeAll(): Promise<boolean> {
+async function main() {
   const pace = { ...LIVE_SOURCE_PACE, retries: 0 };
   let sound = true;
   for (const source of openSources({ settings: readSettings(process.env), clock: Date, pace })) {
@@ -16,13 +16,11 @@ async function probeAll(): Promise<boolean> {
     await source.close();
   }
   console.log(sound ? '\nEvery call worked, and no record was skipped.' : '\nA call failed or skipped records.');
-  return sound;
+  process.exitCode = sound ? 0 : 1;
 }
 
-try {
-  process.exitCode = (await probeAll()) ? 0 : 1;
-} catch (error) {
+main().catch((error: unknown) => {
   if (!(error instanceof BadSettings)) throw error;
   console.error(error.message);
   process.exitCode = 1;
-}
+});
