@@ -6,7 +6,6 @@ import { common } from './common';
 
 export const depth = {
   title: 'Depth',
-  updated: (time: string) => `Updated ${time}`,
 
   empty: { title: 'No standing interest.', body: 'Levels will appear here as soon as either side has a bid.' },
   closed: { title: 'This question has closed', body: 'Nothing stands on either side while it awaits its result.' },

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
+import { bookArbitrary, createLadder } from '../../../../test/ladder/books';
 import {
   buildLadder,
   findAdjacentLevel,
@@ -13,19 +14,8 @@ import {
 import { getNearTotal, getSpread, getTotalToReading } from './measures';
 import { getFullScaleMax, getScaleMax } from './scale';
 
-const toBids = (sizeByPrice) => Object.entries(sizeByPrice).map(([price, size]) => ({ price: Number(price), size }));
-const createLadder = (yes, no = {}) => buildLadder({ yes: toBids(yes), no: toBids(no) });
-
 const ladder = createLadder({ 61: 100, 60: 300, 58: 600 }, { 37: 50, 30: 150, 20: 800 });
 
-const bidsArbitrary = fc.array(
-  fc.record({
-    price: fc.integer({ min: 1, max: 99 }),
-    size: fc.oneof(fc.constant(0), fc.nat(1000), fc.integer({ min: 1e6, max: 1e11 })),
-  }),
-  { maxLength: 150, size: 'max' },
-);
-const bookArbitrary = fc.record({ yes: bidsArbitrary, no: bidsArbitrary });
 const checkBooks = (predicate) => fc.assert(fc.property(bookArbitrary, predicate), { seed: 4 });
 const checkSides = (predicate) =>
   checkBooks((book) => Object.entries(buildLadder(book)).forEach(([side, levels]) => predicate(levels, book[side])));

@@ -1,5 +1,3 @@
-import type { Question } from '@foreword/domain/market';
-import type { Instant } from '@foreword/domain/time';
 import type { ScreenProps } from '../../navigation/routes';
 
 import { useMemo } from 'react';
@@ -11,17 +9,15 @@ import { standingRevision } from '@foreword/domain/dossier';
 import { buildLadder, listLevels } from '@foreword/domain/ladder';
 import { SECOND } from '@foreword/domain/time';
 import { useDossier } from '../../dossiers/hooks';
-import { dotted, outcomeName } from '../../format/question';
 import { useMarket, useQuestion } from '../../market/hooks';
 import { PullToRefresh, RefreshButton } from '../../market/parts/refreshing';
 import { FreshnessBanner, MarketState } from '../../market/parts/states';
-import { useServices } from '../../services/context';
 import { strings } from '../../strings';
-import { space } from '../../theme';
 import { PageHeader } from '../../ui/headers';
 import { Notice } from '../../ui/Notice';
 import { EndOfPage, Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { QuestionLine } from '../question/QuestionLine';
+import { UpdatedTime } from '../question/UpdatedTime';
 import { Book } from './Book';
 import { DepthSkeleton } from './DepthSkeleton';
 
@@ -42,7 +38,7 @@ export function DepthScreen({ route }: ScreenProps<'Depth'>) {
   return (
     <Screen>
       <PageHeader title={words.title}>
-        {view.fetchedAt && !view.trouble && <UpdatedTime fetchedAt={view.fetchedAt} />}
+        <UpdatedTime of={view} />
         <RefreshButton />
       </PageHeader>
       <FreshnessBanner of={view} />
@@ -70,24 +66,6 @@ export function DepthScreen({ route }: ScreenProps<'Depth'>) {
   );
 }
 
-function UpdatedTime({ fetchedAt }: { fetchedAt: Instant }) {
-  const { dates } = useServices();
-  const isToday = dates.daysAhead(fetchedAt) === 0;
-  return (
-    <Text variant="caption" tone="muted" align="right" style={styles.updatedTime}>
-      {words.updated(isToday ? dates.timeWithSeconds(fetchedAt) : dates.dayAndTime(fetchedAt))}
-    </Text>
-  );
-}
-
-function QuestionLine({ question }: { question: Question }) {
-  return (
-    <Text variant="detail" tone="secondary" style={styles.questionLine}>
-      {dotted(question.title, outcomeName(question))}
-    </Text>
-  );
-}
-
 /** Mounting this refetches the question, since a book that has just emptied usually means that it has closed. */
 function EmptyNotice({ questionId }: { questionId: string }) {
   const status = useQuestion(questionId).data?.status ?? 'open';
@@ -98,8 +76,4 @@ function EmptyNotice({ questionId }: { questionId: string }) {
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flexGrow: 1 },
-  updatedTime: { maxWidth: '42%' },
-  questionLine: { paddingHorizontal: space.lg, paddingBottom: space.md },
-});
+const styles = StyleSheet.create({ page: { flexGrow: 1 } });

@@ -17,6 +17,9 @@ export interface CurvePoint extends Point {
   key: LevelKey;
   side: Side;
   label: string;
+  tagWidth: number;
+  /** The level's total exceeds the scale, so `y` is the top edge of the canvas. */
+  isClipped: boolean;
 }
 
 interface SidePaths {
@@ -27,6 +30,7 @@ interface SidePaths {
 
 export interface CurveGeometry {
   plot: Plot;
+  /** The axis title, then the prices that fit after it. */
   ticks: Tick[];
   /** One entry per side that has levels. */
   sides: SidePaths[];
@@ -37,7 +41,7 @@ export interface CurveGeometry {
 }
 
 /** `near` is shown by default, and `full` when the selected level is outside it. */
-export type CurveViews = Record<'near' | 'full', CurveGeometry>;
+type CurveViews = Record<'near' | 'full', CurveGeometry>;
 
 type PriceRange = [min: number, max: number];
 
@@ -45,8 +49,6 @@ const MAX_PRICE = 100;
 /** Price points shown beyond each best bid and beyond the reading, in the near view. */
 const MARKET_MARGIN = 19;
 const READING_MARGIN = 4;
-/** Totals above the scale are drawn at the top edge of the canvas. */
-const CLIPPED_Y = 0;
 
 const createStepPath = line<Point>(
   ({ x }) => x,
@@ -70,7 +72,7 @@ function getSidePaths(points: CurvePoint[], plot: Plot): SidePaths | undefined {
   const best = points[0];
   if (!best) return undefined;
   const edgeX = best.side === 'yes' ? plot.left : plot.right;
-  const clippedIndex = points.findIndex(({ y }) => y === CLIPPED_Y);
+  const clippedIndex = points.findIndex((point) => point.isClipped);
   const isClipped = clippedIndex !== -1;
   const visiblePoints = isClipped ? points.slice(0, clippedIndex + 1) : points;
   const steps = createStepPath([{ x: best.x, y: plot.bottom }, ...visiblePoints]) ?? '';
@@ -96,19 +98,20 @@ function getCurveGeometry(
   const plot = getPlotBounds(frame, { top: getTagHeight(frame) + AXIS_GAP });
   const xScale = scaleLinear(range, [plot.left, plot.right]);
   const yScale = scaleLinear([0, scaleMax], [plot.bottom, plot.top]);
-  const toPoint = (level: LadderLevel): CurvePoint => ({
-    key: level.key,
-    side: level.side,
-    label: words.axisTag(level),
-    x: xScale(level.yesPrice),
-    y: level.total > scaleMax ? CLIPPED_Y : yScale(level.total),
-  });
+  function toPoint(level: LadderLevel): CurvePoint {
+    const { key, side, yesPrice, total } = level;
+    const isClipped = total > scaleMax;
+    const label = words.axisTag(level);
+    const tagWidth = getTagWidth(frame, label);
+    return { key, side, label, tagWidth, isClipped, x: xScale(yesPrice), y: isClipped ? 0 : yScale(total) };
+  }
   const pointsBySide = [ladder.yes, ladder.no].map((levels) => filterByRange(levels, range).map(toPoint));
-  const ticks = xScale.ticks(5).map((price) => ({ position: xScale(price), label: String(price) }));
+  const axisTitle = { position: frame.measureText(words.axisTitle) / 2, label: words.axisTitle };
+  const priceTicks = xScale.ticks(5).map((price) => ({ position: xScale(price), label: String(price) }));
 
   return {
     plot,
-    ticks: removeOverlappingTicks(ticks, frame, getTagWidth(frame, words.axisTitle), plot.right),
+    ticks: removeOverlappingTicks([axisTitle, ...priceTicks], frame, plot.left, plot.right),
     sides: compact(pointsBySide.map((points) => getSidePaths(points, plot))),
     points: pointsBySide.flat(),
     marketX: xScale(mean(getBestYesPrices(ladder))),
@@ -119,9 +122,10 @@ function getCurveGeometry(
 export function getCurveViews(input: CurveInput, frame: Frame): CurveViews {
   const { ladder, reading } = input;
   const nearRange = getNearRange(ladder, reading);
-  const nearScaleMax = Math.min(getScaleMax(ladder), getMaxTotal(filterByRange(listLevels(ladder), nearRange)));
+  const scaleMax = getScaleMax(ladder);
+  const unclippedLevels = filterByRange(listLevels(ladder), nearRange).filter(({ total }) => total <= scaleMax);
   return {
-    near: getCurveGeometry(input, frame, nearRange, nearScaleMax),
+    near: getCurveGeometry(input, frame, nearRange, getMaxTotal(unclippedLevels)),
     full: getCurveGeometry(input, frame, [0, MAX_PRICE], getFullScaleMax(ladder)),
   };
 }
