@@ -6,7 +6,7 @@ import { palettes } from '../../../packages/app/src/theme';
 
 const PIXEL_RATIO = 2;
 
-const sceneLoaders = import.meta.glob('../*.scenes.tsx', { import: 'scenes' });
+const sceneLoaders = import.meta.glob('../*.scenes.tsx');
 const typefaces = await loadTypefaces();
 
 /** Returns a base64 PNG. CanvasKit's CPU surface makes it independent of the GPU and the system fonts. */
@@ -23,10 +23,11 @@ async function renderScene({ width = 358, height, fontScale = 1, layers }, colou
   return surface.makeImageSnapshot().encodeToBase64();
 }
 
-/** Renders every scene of `fileName` in both themes, keyed by snapshot name. */
-export async function renderScenes(fileName) {
+/** Renders the scenes that `fileName` exports as `exportName` in both themes, keyed by snapshot name. */
+export async function renderScenes(fileName, exportName) {
+  const sceneModule = await sceneLoaders[`../${fileName}`]();
   const pictures = {};
-  for (const [name, scene] of Object.entries(await sceneLoaders[`../${fileName}`]())) {
+  for (const [name, scene] of Object.entries(sceneModule[exportName])) {
     for (const [theme, colours] of Object.entries(palettes)) {
       pictures[`${name}-${theme}.png`] = await renderScene(scene, colours);
     }

@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import type { Colour } from '../../theme';
 
 import { StyleSheet } from 'react-native';
+import { compact } from 'es-toolkit';
 
 import { standingRevision } from '@foreword/domain/dossier';
 import { useDossier } from '../../dossiers/hooks';
@@ -13,17 +14,19 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 
 const words = strings.question;
+const { spoken } = strings.market;
 
 /** What the market says, or how the question came out, beside what the reader says. */
 export function Figures({ question }: { question: Question }) {
   const dossier = useDossier(question.id);
+  const reading = dossier && standingRevision(dossier).reading;
   return (
     <Row wrap gap="xl" style={styles.figures}>
       {question.status === 'settled' ? <Result question={question} /> : <Prices question={question} />}
-      {dossier && (
-        <Figure label={words.yourReading} tone="you" isLast>
+      {reading !== undefined && (
+        <Figure label={words.yourReading} spokenValue={String(reading)} tone="you" isLast>
           <Text variant="figureHuge" tone="you">
-            {standingRevision(dossier).reading}
+            {reading}
           </Text>
         </Figure>
       )}
@@ -32,9 +35,13 @@ export function Figures({ question }: { question: Question }) {
 }
 
 function Prices({ question: { id, yesPrice, priceChange24h, sideNames } }: { question: Question }) {
+  const noPrice = yesPrice === null ? null : 100 - yesPrice;
+  const spokenYesPrice = compact([spoken.price(yesPrice), priceChange24h !== 0 && spoken.change(priceChange24h)]).join(
+    ', ',
+  );
   return (
     <>
-      <Figure label={strings.common.side.yes} tone="yes" note={sideNames?.yes}>
+      <Figure label={strings.common.side.yes} spokenValue={spokenYesPrice} tone="yes" note={sideNames?.yes}>
         <Price questionId={id} price={yesPrice} variant="figureHuge" />
         {yesPrice !== null && (
           <Text variant="caption" tone="muted">
@@ -42,13 +49,8 @@ function Prices({ question: { id, yesPrice, priceChange24h, sideNames } }: { que
           </Text>
         )}
       </Figure>
-      <Figure label={strings.common.side.no} tone="no" note={sideNames?.no}>
-        <Price
-          questionId={id}
-          price={yesPrice === null ? null : 100 - yesPrice}
-          variant="figureHuge"
-          tone="secondary"
-        />
+      <Figure label={strings.common.side.no} spokenValue={spoken.price(noPrice)} tone="no" note={sideNames?.no}>
+        <Price questionId={id} price={noPrice} variant="figureHuge" tone="secondary" />
       </Figure>
     </>
   );
@@ -57,14 +59,15 @@ function Prices({ question: { id, yesPrice, priceChange24h, sideNames } }: { que
 function Result({ question }: { question: Question }) {
   const standing = standingOf(question);
   const side = standing === 'yes' || standing === 'no' ? standing : undefined;
+  const result = side ? strings.common.side[side] : strings.common.status.void;
   return (
     <>
-      <Figure label={words.result} tone="muted" note={side && question.sideNames?.[side]}>
+      <Figure label={words.result} spokenValue={result} tone="muted" note={side && question.sideNames?.[side]}>
         <Text variant="figureHuge" tone={side ?? 'secondary'}>
-          {side ? strings.common.side[side] : strings.common.status.void}
+          {result}
         </Text>
       </Figure>
-      <Figure label={words.lastPrice} tone="market">
+      <Figure label={words.lastPrice} spokenValue={String(question.yesPrice ?? spoken.price(null))} tone="market">
         <Price questionId={question.id} price={question.yesPrice} variant="figureHuge" tone="secondary" />
       </Figure>
     </>
@@ -73,14 +76,20 @@ function Result({ question }: { question: Question }) {
 
 interface FigureProps {
   label: string;
+  spokenValue: string;
   tone: Colour;
   note?: string;
   isLast?: boolean;
 }
 
-function Figure({ label, tone, note, isLast, children }: PropsWithChildren<FigureProps>) {
+function Figure({ label, spokenValue, tone, note, isLast, children }: PropsWithChildren<FigureProps>) {
   return (
-    <Column accessible style={[styles.figure, isLast && styles.last]}>
+    <Column
+      accessible
+      role="group"
+      aria-label={compact([label, spokenValue, note]).join(', ')}
+      style={[styles.figure, isLast && styles.last]}
+    >
       <Text variant="overline" tone={tone}>
         {label}
       </Text>

@@ -1,7 +1,6 @@
 import type { Trade } from '@foreword/domain/market';
 import type { Instant } from '@foreword/domain/time';
 
-import { quantileIndex } from 'd3-array';
 import { startOfDay } from 'date-fns/startOfDay';
 import { takeRightWhile } from 'es-toolkit';
 
@@ -25,10 +24,11 @@ export function getPagingState(pageSizes: number[], hasMore: boolean): PagingSta
 /** Only the newest trades set the scale, so that loading older pages does not resize the bars on screen. */
 const SCALE_SAMPLE_SIZE = 100;
 /** Trade sizes are heavy-tailed: scaling to the maximum would let one trade flatten every other bar. */
-const SCALE_QUANTILE = 0.95;
+const OUTLIER_RATIO = 0.05;
 
-/** The count at which a size bar is full. */
+/** The count at which a size bar is full: the largest that is not an outlier. */
 export function getFullBarCount(trades: Trade[]): number {
   const counts = trades.slice(0, SCALE_SAMPLE_SIZE).map(({ count }) => count);
-  return Math.max(1, counts[quantileIndex(counts, SCALE_QUANTILE)] ?? 0);
+  const outlierCount = Math.floor(counts.length * OUTLIER_RATIO);
+  return Math.max(1, counts.sort((a, b) => b - a)[outlierCount] ?? 0);
 }
