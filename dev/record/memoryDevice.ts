@@ -12,8 +12,8 @@ import { shareExport } from '../../packages/app/src/features/record/export/share
 import { restoreFromFile } from '../../packages/app/src/features/record/restore/restoreFromFile';
 import { createPreferenceStore } from '../../packages/app/src/preferences/store';
 import { NOW } from './builders';
-import { createMemoryArchive } from './memoryArchive';
 import { memoryFiles, memoryStorage, pathOf } from './memoryPorts';
+import { createZipArchive } from './zipArchive';
 
 /** A file outside the app: one that it shared or saved, or one that the reader picks. */
 interface ExternalFile {
@@ -21,9 +21,19 @@ interface ExternalFile {
   bytes: Buffer;
 }
 
+function createMemoryFileSystem(disk: Map<string, Buffer>) {
+  const byteStore = {
+    readBytes: (file: FileRef) => Promise.resolve(new Uint8Array(disk.get(pathOf(file))!)),
+    writeBytes: (file: FileRef, bytes: Uint8Array) => Promise.resolve(void disk.set(pathOf(file), Buffer.from(bytes))),
+  };
+  return { ...byteStore, files: memoryFiles(disk), archive: createZipArchive(byteStore) };
+}
+
 interface DeviceOptions {
   rows?: Map<string, string>;
   disk?: Map<string, Buffer>;
+  /** Replaces `disk`, to run on other file and archive adapters. */
+  fileSystem?: ReturnType<typeof createMemoryFileSystem>;
   /** Intercepts the storage, files and archive ports, to inject faults. */
   wrapPort?: <Port>(port: Port) => Port;
 }
@@ -35,30 +45,30 @@ const acceptDefaults: ReviewPreview = () => Promise.resolve(new Set());
 export async function launchMemoryDevice(options: DeviceOptions = {}) {
   const { rows = new Map<string, string>(), disk = new Map<string, Buffer>(), wrapPort = (port) => port } = options;
   const storage = wrapPort(memoryStorage(rows));
-  const files = wrapPort(memoryFiles(disk));
+  const fileSystem = options.fileSystem ?? createMemoryFileSystem(disk);
+  const files = wrapPort(fileSystem.files);
   const clock = { now: () => NOW };
   const sentFiles: ExternalFile[] = [];
   let fileToPick: ExternalFile | undefined;
 
-  function sendFile(file: FileRef) {
-    sentFiles.push({ name: file.name, bytes: disk.get(pathOf(file))! });
-    return Promise.resolve();
+  async function sendFile(file: FileRef) {
+    sentFiles.push({ name: file.name, bytes: Buffer.from(await fileSystem.readBytes(file)) });
   }
 
   const services: RecordServices = {
     files,
     clock,
-    archive: wrapPort(createMemoryArchive(disk)),
+    archive: wrapPort(fileSystem.archive),
     dossiers: createDossierStore({ storage, files, clock }),
     preferences: createPreferenceStore(storage),
     shareSheet: { share: sendFile },
     filePicker: {
       save: (file) => sendFile(file).then(() => 'saved'),
-      pick() {
-        if (!fileToPick) return Promise.resolve('cancelled');
+      async pick() {
+        if (!fileToPick) return 'cancelled';
         const file: FileRef = { folder: 'scratch', name: crypto.randomUUID() };
-        disk.set(pathOf(file), fileToPick.bytes);
-        return Promise.resolve({ file, originalName: fileToPick.name, size: fileToPick.bytes.length });
+        await fileSystem.writeBytes(file, fileToPick.bytes);
+        return { file, originalName: fileToPick.name, size: fileToPick.bytes.length };
       },
     },
   };

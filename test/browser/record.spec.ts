@@ -71,7 +71,7 @@ test.describe('restore', () => {
     await pickFileToRestore(page, await createBackup(record));
 
     const options = page.getByRole('radiogroup', { name: bridge.question.title });
-    await expect(options.getByRole('radio', { name: /^This phone.*Reading: 95/ })).toBeChecked();
+    await expect(options.getByRole('radio', { name: /^This device.*Reading: 95/ })).toBeChecked();
     await options.getByRole('radio', { name: /^The file.*Reading: 20/ }).click();
     await tap(page, 'Replace 1 dossier');
 
@@ -87,7 +87,7 @@ test.describe('restore', () => {
     await openSettings(page);
     await pickFileToRestore(page, await createBackup({ dossiers: editedDossiers }));
 
-    await page.getByRole('radio', { name: 'All from the file' }).click();
+    await page.getByRole('radio', { name: 'All from file' }).click();
     await expect(page.getByRole('button', { name: 'Replace 300 dossiers' })).toBeVisible();
     expect(await page.getByRole('radiogroup').count()).toBeLessThan(30);
   });
@@ -127,7 +127,7 @@ test.describe('restore', () => {
 });
 
 test.describe('the backup offer', () => {
-  const getOffer = (page) => page.getByText('a month without a backup');
+  const getOffer = (page) => page.getByText('A month’s work has no backup.');
 
   test.beforeEach(async ({ page }) => {
     await seedDossiers(page, { dossiers: [aDossier({ at: Date.now() - 31 * DAY })] });

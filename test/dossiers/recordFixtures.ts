@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { mapKeys, sortBy } from 'es-toolkit';
 import { unzipSync, zipSync } from 'fflate';
 
 import { toInstant } from '@foreword/domain/time';
@@ -76,3 +76,5 @@ export const editJson = (file, mutate) =>
 
 /** `edit` maps the zip's entries, as bytes by path, to those of the new zip. */
 export const editZip = (file, edit) => ({ ...file, bytes: Buffer.from(zipSync(edit(unzipSync(file.bytes)))) });
+
+export const withPrefix = (entries, prefix) => mapKeys(entries, (_bytes, path) => prefix + path);

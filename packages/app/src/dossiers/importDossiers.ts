@@ -25,6 +25,13 @@ export async function importDossiers({ shelf, clippingFiles }: Desk, imported: D
     imported.tags,
   );
   const storedClippingIds = await clippingFiles.listIds();
+  let movedPhotoCount = 0;
+
+  function reportProgress(writtenFraction: number) {
+    const dossierCount = imported.dossiers.length;
+    const totalCount = Math.max(imported.photos.size + dossierCount, 1);
+    onProgress?.((movedPhotoCount + writtenFraction * dossierCount) / totalCount);
+  }
 
   async function importClipping(questionId: string, clipping: Clipping): Promise<Clipping[]> {
     const alreadyStored = clippingFiles.present(questionId, [clipping]);
@@ -33,6 +40,8 @@ export async function importDossiers({ shelf, clippingFiles }: Desk, imported: D
     // Files with this id belong to another record, possibly an unreadable one, and must not be overwritten.
     const id = storedClippingIds.has(clipping.id) ? uuid() : clipping.id;
     await clippingFiles.take(questionId, id, photo);
+    movedPhotoCount++;
+    reportProgress(0);
     return [{ ...clipping, id }];
   }
 
@@ -45,7 +54,7 @@ export async function importDossiers({ shelf, clippingFiles }: Desk, imported: D
       }
       dossiers.push({ ...dossier, clippings, tagIds: toLocalTagIds(dossier.tagIds) });
     }
-    await shelf.write({ tags: newTags, dossiers }, onProgress);
+    await shelf.write({ tags: newTags, dossiers }, reportProgress);
   } finally {
     await clippingFiles.removeUnused(imported.dossiers.map(({ question }) => question.id));
   }

@@ -5,18 +5,17 @@ const dossierCount = (count: number) => plural(count, 'dossier');
 export const record = {
   section: {
     title: 'Your record',
-    note: 'Dossiers are kept only on this phone, and out of its cloud backup. A backup saved elsewhere is your only spare copy.',
-    exportTitle: 'Export',
+    note: 'Dossiers are kept only on this device, and out of its cloud backup. A backup saved elsewhere is your only spare copy.',
     unavailable: ({ title, body }: { title: string; body: string }) => `${title}. ${body}`,
   },
 
   stages: {
     writing: 'Writing dossiers',
     packing: 'Packing the backup',
-    saving: 'Choose where to keep it',
-    opening: 'Choose a backup or a JSON export',
+    saving: 'Saving the file',
+    opening: 'Opening the file',
     checking: 'Checking the file',
-    comparing: 'Comparing it with this phone',
+    comparing: 'Comparing it with this device',
     reviewing: 'Waiting for your choice',
     unpacking: 'Unpacking photos',
     storing: 'Storing dossiers',
@@ -27,18 +26,19 @@ export const record = {
   backup: {
     label: 'Back up',
     never: 'No backup yet',
-    last: (day: string, time: string) => `Last backup: ${day}, ${time}`,
+    last: (when: string) => `Last backup: ${when}`,
+    changedSince: (count: number) => `${dossierCount(count)} saved since`,
     task: { title: 'Backing up', failureTitle: 'No backup was made' },
     saved: (dossiers: number, photos: number) =>
       `Backed up ${dossierCount(dossiers)}${photos > 0 ? ` and ${plural(photos, 'photo')}` : ''}.`,
-    missingPhotos: (count: number) => `${plural(count, 'photo is', 'photos are')} no longer on this phone.`,
-    offer: 'Some of your work has gone a month without a backup.',
+    missingPhotos: (count: number) => `${plural(count, 'photo is', 'photos are')} no longer on this device.`,
+    offer: 'A month’s work has no backup.',
     dismissOffer: 'Not now',
   },
 
   export: {
-    json: { label: 'Export as JSON', detail: 'Every field and revision, without photos' },
-    csv: { label: 'Export as CSV', detail: 'A row for each dossier, for a spreadsheet' },
+    json: { label: 'Export as JSON', detail: 'Everything but the photos' },
+    csv: { label: 'Export as CSV', detail: 'For a spreadsheet' },
     task: { title: 'Exporting', failureTitle: 'Nothing was exported' },
   },
 
@@ -50,7 +50,7 @@ export const record = {
     counts: { additions: 'New', conflicts: 'Different', unchanged: 'Already here' },
     alsoAdds: (photos: number, tags: number) =>
       `Also adds ${[photos > 0 && plural(photos, 'photo'), tags > 0 && plural(tags, 'tag')].filter(Boolean).join(' and ')}.`,
-    othersKept: 'Dossiers that are only on this phone stay as they are.',
+    othersKept: 'Dossiers that are only on this device stay as they are.',
     noPhotos: {
       title: 'A JSON export has no photos',
       body: (count: number) =>
@@ -64,14 +64,14 @@ export const record = {
     },
     nothingNew: {
       title: 'Nothing to restore',
-      body: 'Everything in this file is already on this phone.',
+      body: 'Everything in this file is already on this device.',
     },
     conflicts: {
       title: 'Choose which to keep',
-      hint: 'These differ between the phone and the file. The one that you choose is kept whole.',
+      hint: 'This device and the file have different dossiers on these questions. The one that you choose is kept whole.',
       forAll: 'Keep for every question',
-      keepAll: { phone: 'All from this phone', file: 'All from the file' },
-      sides: { phone: 'This phone', file: 'The file' },
+      keepAll: { phone: 'All from device', file: 'All from file' },
+      sides: { phone: 'This device', file: 'The file' },
       saved: (when: string) => `Saved ${when}`,
       newer: 'Newer',
       none: 'None',
@@ -88,9 +88,9 @@ export const record = {
         revisions: 'History',
         state: 'Result',
       },
-      revisionCount: (count: number, lastSaved: string) => `${plural(count, 'revision')}, latest ${lastSaved}`,
+      revisionCount: (count: number) => plural(count, 'revision'),
     },
-    additionsTitle: 'New to this phone',
+    additionsTitle: 'New to this device',
     submit(added: number, replaced: number, tags: number) {
       if (added > 0 && replaced > 0) return `Add ${formatCount(added)} and replace ${formatCount(replaced)}`;
       if (replaced > 0) return `Replace ${dossierCount(replaced)}`;
@@ -101,8 +101,8 @@ export const record = {
       `Restored ${dossiers > 0 ? dossierCount(dossiers) : plural(tags, 'tag')}.`,
     interrupted: {
       title: 'The restore stopped part of the way',
-      diskFull: 'This phone ran out of space. Nothing was lost. Free some space, then restore again to add the rest.',
-      other: 'The phone’s storage refused a change. Nothing was lost. Restore again to add the rest.',
+      diskFull: 'This device ran out of space. Nothing was lost. Free some space, then restore again to add the rest.',
+      other: 'The device’s storage refused a change. Nothing was lost. Restore again to add the rest.',
     },
   },
 
@@ -113,11 +113,11 @@ export const record = {
     csv: 'A CSV export holds only part of each dossier, so it cannot be restored. Choose a backup or a JSON export.',
     notUtf8: 'This JSON is not in UTF-8, or was cut short. If you edited it, save it as UTF-8 and choose it again.',
     damagedJson:
-      'This file is not valid JSON: it was cut short, or an edit broke it. Copy it to the phone again, or choose another.',
+      'This file is not valid JSON: it was cut short, or an edit broke it. Copy it to the device again, or choose another.',
     newerVersion: 'A newer version of Foreword made this file. Update the app, then restore it.',
     dossierTooLarge: 'One dossier in this file has more text than Foreword can store.',
     damagedZip:
-      'This zip is cut short, damaged or locked with a password. Copy it to the phone again, or choose an earlier backup.',
+      'This zip is cut short, damaged or locked with a password. Copy it to the device again, or choose an earlier backup.',
     foreignZip:
       'This zip is not a Foreword backup: it has no dossiers.json. If a backup or export is inside, unzip it and choose that.',
     multipleBackups: 'This zip holds more than one backup. Zip only the one that you want, and choose that.',
@@ -130,9 +130,9 @@ export const record = {
     tooManyDossiers: (count: number, limit: number) =>
       `That is ${dossierCount(count)}, and the most that Foreword can restore is ${formatCount(limit)}.`,
     insufficientSpace: (needed: number, free: number) =>
-      `This needs ${formatBytes(needed)} of space, and the phone has ${formatBytes(free)} free. Free some and try again.`,
-    diskFull: 'This phone is out of space. Free some and try again.',
-    other: 'The phone could not read or write a file. Try again.',
+      `This needs ${formatBytes(needed)} of space, and the device has ${formatBytes(free)} free. Free some and try again.`,
+    diskFull: 'This device is out of space. Free some and try again.',
+    other: 'The device could not read or write a file. Try again.',
   },
 
   deleteAll: {
@@ -140,7 +140,7 @@ export const record = {
     title: 'Delete all dossiers?',
     body(dossiers: number, drafts: number) {
       const records = [dossiers > 0 && dossierCount(dossiers), drafts > 0 && plural(drafts, 'unsaved draft')];
-      return `${records.filter(Boolean).join(' and ')} will be deleted from this phone, with every photo. Your tags stay. This cannot be undone.`;
+      return `${records.filter(Boolean).join(' and ')} will be deleted from this device, with every photo. Your tags stay. This cannot be undone.`;
     },
     draftsNotBackedUp: 'A backup does not hold unsaved drafts.',
     unreadableKept: (count: number) =>

@@ -83,9 +83,10 @@ export async function openShelf(storage: KeyValueStore) {
     /** A save fits one atomic batch. A larger change takes several, and is still atomic for each dossier. */
     async write(change: Change, onProgress?: OnProgress) {
       // Every row is encoded before any is stored, so an invalid row rejects the whole change.
+      const dossierWrites = await mapInBatches(change.dossiers ?? [], writeDossier, (done) => onProgress?.(done / 2));
       const writes = [
         ...(change.tags ?? []).map(writeTag),
-        ...(await mapInBatches(change.dossiers ?? [], writeDossier)).flat(),
+        ...dossierWrites.flat(),
         ...(change.draft ? [writeDraft(change.draft)] : []),
         ...(change.endsDraftOf ? endDraft(change.endsDraftOf) : []),
       ];
@@ -94,7 +95,7 @@ export async function openShelf(storage: KeyValueStore) {
         const rows = Object.fromEntries(batch.map(({ key, text }) => [key, text]));
         await storage.setMany({ [FORMAT_KEY]: FORMAT, ...rows });
         for (const { onStored } of batch) onStored?.();
-        onProgress?.((index + 1) / batches.length);
+        onProgress?.(0.5 + (index + 1) / batches.length / 2);
       }
       await clearLitter();
     },

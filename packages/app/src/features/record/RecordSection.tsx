@@ -13,7 +13,7 @@ import { useServices } from '../../services/context';
 import { strings } from '../../strings';
 import { SettingsGroup, SettingsRow } from '../../ui/settings';
 import { runBackup, runDeleteAll, runExport, runRestore } from './actions';
-import { useLastBackupLabel } from './useLastBackupLabel';
+import { useBackupStatus } from './useBackupStatus';
 
 const words = strings.record;
 
@@ -22,7 +22,9 @@ export function RecordSection() {
   const services = useServices();
   const navigation = useNavigation();
   const status = useStore(services.dossiers.$status);
-  const hasDossiers = useAllDossiers().length > 0;
+  const dossiers = useAllDossiers();
+  const backupStatus = useBackupStatus(dossiers);
+  const hasDossiers = dossiers.length > 0;
   const hasDrafts = useStore(services.dossiers.$drafts).length > 0;
   const tagCount = useStore(services.dossiers.$tags).length;
   const isReady = status === 'ready';
@@ -36,7 +38,7 @@ export function RecordSection() {
       <SettingsRow
         icon={Archive}
         label={words.backup.label}
-        detail={useLastBackupLabel()}
+        detail={backupStatus.label}
         disabled={!hasDossiers}
         onPress={() => void runBackup(services)}
       />

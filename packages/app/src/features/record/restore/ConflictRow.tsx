@@ -80,12 +80,9 @@ function VersionOption({ conflict, side, isSelected, onPress }: VersionOptionPro
     >
       <Icon glyph={isSelected ? CircleCheck : Circle} tone={isSelected ? 'you' : 'muted'} />
       <Column fill gap="xs">
-        <Row wrap>
+        <Row spread wrap>
           <Text variant="bodyStrong" tone={isSelected ? 'you' : 'text'}>
             {words.sides[side]}
-          </Text>
-          <Text variant="caption" tone="muted" style={styles.savedAt}>
-            {words.saved(dates.dayAndTime(updatedAt))}
           </Text>
           {updatedAt > otherVersion.dossier.updatedAt && <Badge label={words.newer} />}
         </Row>
@@ -95,14 +92,16 @@ function VersionOption({ conflict, side, isSelected, onPress }: VersionOptionPro
             {value}
           </Text>
         ))}
+        <Text variant="caption" tone="muted">
+          {words.saved(dates.dayAndTime(updatedAt))}
+        </Text>
       </Column>
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: { paddingVertical: space.md },
+  row: { paddingTop: space.lg, paddingBottom: space.md },
   option: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.md },
   selected: { borderColor: colours.you },
-  savedAt: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -123,7 +123,11 @@ export function RestorePreviewPage({ preview, onClose }: RestorePreviewPageProps
             onPress={() => onClose(replacedIds)}
           />
         ) : (
-          <Button kind="secondary" label={words.keepEverything} onPress={() => onClose()} />
+          <Button
+            kind="secondary"
+            label={conflicts.length > 0 ? words.keepEverything : strings.common.done}
+            onPress={() => onClose()}
+          />
         )}
       </Footer>
     </Cover>

@@ -32,7 +32,8 @@ export async function openBackupArchive(
   reserveFile: ReserveFile,
 ) {
   const entries = await archive.list(zipFile).catch(noop);
-  if (!entries) return undefined;
+  // Android lists a file of zero bytes as an empty zip.
+  if (!entries?.length) return undefined;
   const rootPrefix = findRootPrefix(entries.map(({ path }) => path));
   const sizesByPath = new Map(entries.map(({ path, size }) => [path, size]));
   const getSize = (name: string) => sizesByPath.get(rootPrefix + name) ?? 0;
@@ -69,3 +70,5 @@ export async function openBackupArchive(
     },
   };
 }
+
+export type BackupArchive = NonNullable<Awaited<ReturnType<typeof openBackupArchive>>>;

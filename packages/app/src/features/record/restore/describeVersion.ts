@@ -32,7 +32,7 @@ function formatField(field: ComparedField, { dossier, tagNames }: DossierVersion
     case 'clippings':
       return dotted(String(dossier.clippings.length), ...dossier.clippings.map(({ caption }) => caption));
     case 'revisions':
-      return words.revisionCount(dossier.revisions.length, dates.dayAndTime(revision.savedAt));
+      return words.revisionCount(dossier.revisions.length);
     case 'state':
       return strings.common.status[dossier.settlement?.result ?? (dossier.voidedByReader ? 'void' : 'open')];
   }

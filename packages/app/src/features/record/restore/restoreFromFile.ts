@@ -8,10 +8,8 @@ import { noop } from 'es-toolkit';
 import { RowTooLarge } from '../../../dossiers/storage/rows';
 import { withScratchFiles } from '../../../dossiers/storage/scratch';
 import { RecordFileError, RestoreInterruptedError } from '../errors';
-import { openBackupArchive } from './backupArchive';
-import { parseExport } from './parseExport';
 import { isPhotoStored, planRestore } from './planRestore';
-import { readPickedText, readUtf8 } from './readExportText';
+import { readPickedFile } from './readPickedFile';
 
 export interface RestorePreview extends RestorePlan {
   fileName: string;
@@ -49,10 +47,7 @@ export function restoreFromFile(services: RecordServices, startStage: StartStage
     if (picked === 'cancelled') return undefined;
     reserveFile(picked.file.name);
 
-    const onCheckProgress = startStage('checking');
-    const backup = await openBackupArchive(services, picked.file, reserveFile);
-    const text = backup ? await readUtf8(files, await backup.extractJson()) : await readPickedText(files, picked);
-    const snapshot = await parseExport(text, onCheckProgress);
+    const { snapshot, backup } = await readPickedFile(services, picked, reserveFile, startStage('checking'));
     const { exportedAt, tags } = snapshot;
     const plan = await planRestore(store, snapshot, (id) => backup?.hasPhoto(id) ?? false, startStage('comparing'));
 

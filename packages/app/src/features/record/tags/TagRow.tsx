@@ -41,12 +41,20 @@ export function TagRow({ usage: { tag, questionIds }, onRemove }: { usage: TagUs
         <Column style={styles.summary}>{summary}</Column>
       )}
       <IconButton icon={Pencil} tone="muted" label={words.renameLabel(tag.name)} onPress={showRenameSheet} />
-      <IconButton icon={Trash} tone="muted" label={words.removeLabel(tag.name)} onPress={onRemove} />
+      <IconButton
+        icon={Trash}
+        tone="muted"
+        label={words.removeLabel(tag.name)}
+        onPress={onRemove}
+        style={styles.lastAction}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.none },
+  // Aligns the icon, not its touch target, with the page's margin.
+  lastAction: { alignItems: 'flex-end' },
   summary: { flex: 1, gap: space.xxs, paddingVertical: space.md },
 });
