@@ -15,7 +15,10 @@ import { useServices } from '../../services/context';
 export interface ScrubOptions {
   /** Written on the UI thread. Null means no selection. The selection persists after the touch ends. */
   selection: SharedValue<number | null>;
-  /** A worklet that maps a touch point to the index or key of a datum, or to null where there is none. */
+  /**
+   * Maps a touch point to the index or key of a datum, or to null where there is none.
+   * @worklet
+   */
   hitTest: (point: Point) => number | null;
   /** Called on the JS thread once per change of selection. Without it, scrubbing never renders React. */
   onSelectionChange?: (selection: number | null) => void;

@@ -33,7 +33,7 @@ interface CrosshairProps {
 /** A vertical line, a dot and a label that follow `target` on the UI thread, without a React render. */
 export function Crosshair({ plot, target, labelEdge }: CrosshairProps) {
   const context = useChartContext();
-  const { colours, fontSize, width } = context;
+  const { colours, fontSize } = context;
   const font = context.fonts.strong;
   const tagHeight = getTagHeight(context);
   const [tagY, lineEndY] =
@@ -47,7 +47,7 @@ export function Crosshair({ plot, target, labelEdge }: CrosshairProps) {
   const dotColor = useDerivedValue(() => colours[target.get()?.tone ?? 'muted']);
   const label = useDerivedValue(() => target.get()?.label ?? '');
   const tagWidth = useDerivedValue(() => measureTextWidth(font, label.get()) + 2 * TAG_PADDING);
-  const tagX = useDerivedValue(() => clamp(x.get() - tagWidth.get() / 2, 0, width - tagWidth.get()));
+  const tagX = useDerivedValue(() => clamp(x.get() - tagWidth.get() / 2, 0, Math.max(0, plot.right - tagWidth.get())));
   const textX = useDerivedValue(() => tagX.get() + TAG_PADDING);
   const tagCentreY = tagY + tagHeight / 2;
 
