@@ -1,4 +1,5 @@
 import type { DerivedValue } from 'react-native-reanimated';
+import type { CrosshairTarget } from '../../../charts/layers/Crosshair';
 import type { CurveGeometry, CurvePoint } from './curveGeometry';
 
 import { Group, Path } from '@shopify/react-native-skia';
@@ -17,7 +18,7 @@ interface CurveSelectionProps {
 /** Marks the selected level, and shades the curve from the market to it. */
 export function CurveSelection({ geometry: { plot, marketX, sides }, selectedPoint }: CurveSelectionProps) {
   const { colours, height } = useChartContext();
-  const target = useDerivedValue(() => {
+  const target = useDerivedValue((): CrosshairTarget | null => {
     const point = selectedPoint.get();
     return point && { x: point.x, y: point.isClipped ? undefined : point.y, tone: point.side, label: point.label };
   });
