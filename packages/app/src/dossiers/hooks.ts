@@ -1,4 +1,5 @@
-import type { Dossier } from '@foreword/domain/dossier';
+import type { Dossier, Draft } from '@foreword/domain/dossier';
+import type { ReadableAtom } from 'nanostores';
 
 import { useCallback, useSyncExternalStore } from 'react';
 import { useIsFocused } from '@react-navigation/native';
@@ -13,13 +14,16 @@ export function useDossier(questionId: string): Dossier | undefined {
   return useSyncExternalStore(subscribe, () => dossiers.get(questionId));
 }
 
-/** Every dossier. A covered screen does not follow changes, so a save never pays for lists that nobody sees. */
-export function useAllDossiers(): Dossier[] {
-  const { $all } = useServices().dossiers;
+/** A covered screen does not follow changes, so a save never pays for lists that nobody sees. */
+function useStoreWhileFocused<Value>($store: ReadableAtom<Value>): Value {
   const isFocused = useIsFocused();
   const subscribe = useCallback(
-    (onChange: () => void) => (isFocused ? $all.listen(onChange) : noop),
-    [$all, isFocused],
+    (onChange: () => void) => (isFocused ? $store.listen(onChange) : noop),
+    [$store, isFocused],
   );
-  return useSyncExternalStore(subscribe, () => $all.get());
+  return useSyncExternalStore(subscribe, () => $store.get());
 }
+
+export const useAllDossiers = (): Dossier[] => useStoreWhileFocused(useServices().dossiers.$all);
+
+export const useDrafts = (): Draft[] => useStoreWhileFocused(useServices().dossiers.$drafts);

@@ -15,6 +15,10 @@ import { openShelf } from './storage/shelf';
 
 export type StoreStatus = 'loading' | 'ready' | 'failed' | 'newerFormat';
 
+// On Android, Hermes creates a new collator for every call to `localeCompare`.
+const collator = new Intl.Collator();
+const compareTagNames = (a: Tag, b: Tag) => collator.compare(a.name, b.name);
+
 /** The reader's dossiers, drafts and tags. Every change waits its turn, and resolves only once it is stored. */
 export function createDossierStore({ storage, files, clock }: { storage: KeyValueStore; files: Files; clock: Clock }) {
   const $status = atom<StoreStatus>('loading');
@@ -63,7 +67,7 @@ export function createDossierStore({ storage, files, clock }: { storage: KeyValu
     $all,
     $unseenResults: computed($all, (all) => all.filter(({ resultUnseen }) => resultUnseen)),
     $drafts: computed(editions.drafts, () => opened?.shelf.drafts.all() ?? []),
-    $tags: computed(editions.tags, () => opened?.shelf.tags.all().sort((a, b) => a.name.localeCompare(b.name)) ?? []),
+    $tags: computed(editions.tags, () => opened?.shelf.tags.all().sort(compareTagNames) ?? []),
 
     get: (questionId: string) => opened?.shelf.dossiers.get(questionId),
     getDraft: (questionId: string) => opened?.shelf.drafts.get(questionId),

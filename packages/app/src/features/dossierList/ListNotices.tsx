@@ -6,6 +6,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Scale from 'lucide-react-native/icons/scale';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { useDrafts } from '../../dossiers/hooks';
 import { useCachedQuestion } from '../../market/hooks';
 import { FreshnessBanner } from '../../market/parts/states';
 import { useServices } from '../../services/context';
@@ -18,7 +19,7 @@ import { BackupOffer } from '../record/BackupOffer';
 export function ListNotices({ newCount, onSeeNew }: { newCount: number; onSeeNew: () => void }) {
   const { dossiers } = useServices();
   const navigation = useNavigation();
-  const drafts = useStore(dossiers.$drafts);
+  const drafts = useDrafts();
   const setAside = dossiers.countSetAside();
   const words = strings.dossiers;
 

@@ -7,7 +7,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { useAllDossiers } from '../../dossiers/hooks';
+import { useAllDossiers, useDrafts } from '../../dossiers/hooks';
 import { formatCount } from '../../format/numbers';
 import { useServices } from '../../services/context';
 import { strings } from '../../strings';
@@ -25,7 +25,7 @@ export function RecordSection() {
   const dossiers = useAllDossiers();
   const backupStatus = useBackupStatus(dossiers);
   const hasDossiers = dossiers.length > 0;
-  const hasDrafts = useStore(services.dossiers.$drafts).length > 0;
+  const hasDrafts = useDrafts().length > 0;
   const tagCount = useStore(services.dossiers.$tags).length;
   const isReady = status === 'ready';
   const storeProblem = isReady || status === 'loading' ? undefined : strings.dossiers.unopened[status];
