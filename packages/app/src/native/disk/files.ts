@@ -2,6 +2,7 @@ import type { Files } from '../../ports/files';
 import type { Disk } from './disk';
 
 import { fromByteArray, toByteArray } from 'base64-js';
+import { delay } from 'es-toolkit';
 
 import { toUri } from './disk';
 
@@ -12,21 +13,27 @@ declare const TextDecoder: new (
   options: { fatal: boolean; ignoreBOM: boolean },
 ) => { decode(bytes?: Uint8Array, options?: { stream: boolean }): string };
 
-const PIECE_IN_BYTES = 750_000;
-const PIECE_IN_BASE64 = (PIECE_IN_BYTES / 3) * 4;
+const CHUNK_BYTES = 750_000;
+const CHUNK_BASE64_LENGTH = (CHUNK_BYTES / 3) * 4;
 
 /** Android's heap is too small for a large `readFile`. iOS's `read` has arguments that React Native cannot pass. */
-async function readInPieces({ fs, os }: Disk, path: string, take: (base64: string) => void) {
+async function readBase64Chunks({ fs, os }: Disk, path: string, onChunk: (base64: string) => void) {
   if (os === 'android') {
     const { size } = await fs.stat(path);
-    for (let at = 0; at < size; at += PIECE_IN_BYTES) take(await fs.read(path, PIECE_IN_BYTES, at, 'base64'));
+    for (let offset = 0; offset < size; offset += CHUNK_BYTES) {
+      onChunk(await fs.read(path, CHUNK_BYTES, offset, 'base64'));
+    }
   } else {
-    const whole = await fs.readFile(path, 'base64');
-    for (let at = 0; at < whole.length; at += PIECE_IN_BASE64) take(whole.slice(at, at + PIECE_IN_BASE64));
+    const base64 = await fs.readFile(path, 'base64');
+    for (let offset = 0; offset < base64.length; offset += CHUNK_BASE64_LENGTH) {
+      onChunk(base64.slice(offset, offset + CHUNK_BASE64_LENGTH));
+      // Yields to the event loop, so that a large file does not block rendering and touches.
+      await delay(0);
+    }
   }
 }
 
-/** Text crosses as base64: the library's own UTF-8 holds a whole file as arrays of numbers, and throws on half an emoji. */
+/** Uses base64 because the library's UTF-8 codec holds a whole file as number arrays and throws on a lone surrogate. */
 export const createFiles = (disk: Disk): Files => ({
   async list(folder) {
     const path = disk.folders[folder];
@@ -36,11 +43,9 @@ export const createFiles = (disk: Disk): Files => ({
   async readText(file) {
     const decoder = new TextDecoder('utf-8', { fatal: true, ignoreBOM: true });
     let text = '';
-    await readInPieces(
-      disk,
-      disk.pathOf(file),
-      (piece) => (text += decoder.decode(toByteArray(piece), { stream: true })),
-    );
+    await readBase64Chunks(disk, disk.pathOf(file), (chunk) => {
+      text += decoder.decode(toByteArray(chunk), { stream: true });
+    });
     return text + decoder.decode();
   },
 
