@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { TabRoutes } from './routes';
 
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useStore } from '@nanostores/react';
 import Archive from 'lucide-react-native/icons/archive';
 import FolderPen from 'lucide-react-native/icons/folder-pen';
@@ -18,6 +18,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const ICONS = { Lobby: Landmark, Programmes: Library, Vault: Archive, Dossiers: FolderPen, Reckoning: Scale };
+/** React Native maps `tab` to no iOS trait, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -41,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               aria-label={news > 0 ? strings.common.tabWithNews(label, news) : label}
               // Five labels cannot grow, so iOS shows a large one on a long press, as its own tab bar does.

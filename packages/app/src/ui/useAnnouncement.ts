@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 /** Speaks a message when it appears. On a phone the `alert` role alone does not. */
 export function useAnnouncement(message: string | undefined) {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    // Queued, because VoiceOver is often reading a newly focused element at the same moment.
+    if (message) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message]);
 }
