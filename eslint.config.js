@@ -7,6 +7,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 import { hermesRules } from './dev/lint/hermes.js';
+import { noRawText } from './dev/lint/noRawText.js';
 import { safeWorklets } from './dev/lint/safeWorklets.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
@@ -101,11 +102,11 @@ export default defineConfig(
     },
   },
   {
-    name: 'shared code runs on Hermes',
+    name: 'shared code runs on a phone',
     files: ['packages/{app,domain}/src/**/*.{ts,tsx}'],
     ignores: TESTS,
-    plugins: { foreword: { rules: { 'safe-worklets': safeWorklets } } },
-    rules: { ...hermesRules, 'foreword/safe-worklets': 'error' },
+    plugins: { foreword: { rules: { 'no-raw-text': noRawText, 'safe-worklets': safeWorklets } } },
+    rules: { ...hermesRules, 'foreword/no-raw-text': 'error', 'foreword/safe-worklets': 'error' },
   },
   {
     name: 'tests and configuration need no annotations',

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 const eslint = new ESLint({ ruleFilter: ({ ruleId }) => /^(foreword\/|no-restricted-(syntax|globals))/.test(ruleId) });
 
 const PRELUDE = `
+  import { Text, View } from 'react-native';
   import { usePanGesture } from 'react-native-gesture-handler';
   import { useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated';
   import { scheduleOnRN } from 'react-native-worklets';
@@ -64,4 +65,17 @@ describe('Hermes compatibility', () => {
   it('accepts plain number formatting', async () => {
     expect(await lintAppCode("new Intl.NumberFormat('en-GB', { maximumFractionDigits: 1 }).format(1)")).toEqual([]);
   });
+});
+
+describe('text outside Text', () => {
+  it.each(['<View>Hello</View>', '<View>{offset.get() && <View />}</View>'])('rejects %s', async (code) => {
+    expect(await lintAppCode(code)).toEqual([expect.stringContaining('inside a Text')]);
+  });
+
+  it.each(['<Text>Hello {offset.get()}</Text>', '<View>{String(offset) && <View />}</View>'])(
+    'accepts %s',
+    async (code) => {
+      expect(await lintAppCode(code)).toEqual([]);
+    },
+  );
 });
