@@ -47,7 +47,7 @@ test('every tile, row, bar and point explains itself and lists its dossiers', as
     ['November 2026, average error 0.65, 2 dossiers', 'is 0.55 higher than September', ['Harvest', 'Strike']],
     ['You 0.325', 'Your readings score 0.325', ['Strike', 'Ferry']],
     ['Market 0.205', 'on the same dossiers and weights', ['Strike', 'Ferry']],
-    ['You were closer 1', 'Your reading was nearer', ['Ferry']],
+    ['You closer 1', 'Your reading was nearer', ['Ferry']],
     ['1 not compared', 'the market had no price', ['Harvest']],
     [/you were 85% sure of a call, and 50% came right/, 'The surest calls come first', ['Ferry', 'Strike']],
     ['Readings 80 to 100, 50% happened, 2 dossiers', 'between 9% and 91%', ['Strike', 'Ferry']],

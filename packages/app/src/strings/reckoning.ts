@@ -165,14 +165,20 @@ export const reckoning = {
     },
     closer: {
       reader: {
+        label: 'You closer',
         title: 'You were closer',
         explanation: 'Your reading was nearer the result than the market’s price was. The widest gaps come first.',
       },
       market: {
-        title: 'Market was closer',
+        label: 'Market closer',
+        title: 'The market was closer',
         explanation: 'The market’s price was nearer the result than your reading was. The widest gaps come first.',
       },
-      level: { title: 'Level', explanation: 'Your reading was the same as the market’s price.' },
+      level: {
+        label: 'Level',
+        title: 'Level with the market',
+        explanation: 'Your reading was the same as the market’s price.',
+      },
     },
     unpriced: {
       count: (count: number) => `${formatCount(count)} not compared`,
@@ -205,11 +211,10 @@ export const reckoning = {
     title: 'How sure you were',
     summary: (expected: string, actual: string) =>
       `On average you were ${expected} sure of a call, and ${actual} came right.`,
-    findings: {
-      above: 'You have been overconfident.',
-      below: 'You have been too cautious.',
-      tooEarly: 'Any gap could be luck.',
-    },
+    tooFew: 'It is too early to read much into that.',
+    withinLuck: 'Any gap could be luck.',
+    smallGap: { above: 'You have been slightly overconfident.', below: 'You have been slightly too cautious.' },
+    largeGap: { above: 'You have been overconfident.', below: 'You have been too cautious.' },
     explanation:
       'Readings of 80 and 20 are both calls that you are 80% sure of. If your readings are true chances, the share of calls that come right matches how sure you were. Both figures are weighted. The surest calls come first.',
   },

@@ -55,6 +55,11 @@ function ConvictionMeter({ conviction }: { conviction: Conviction }) {
 }
 
 const useStyles = themedStyles((colours) => ({
-  segment: { width: space.md, height: space.xs + space.xxs, borderRadius: space.xxs, backgroundColor: colours.line },
+  segment: {
+    width: space.sm + space.xxs,
+    height: space.xs + space.xxs,
+    borderRadius: space.xxs,
+    backgroundColor: colours.line,
+  },
   filled: { backgroundColor: colours.you },
 }));

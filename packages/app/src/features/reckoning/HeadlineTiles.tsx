@@ -17,7 +17,8 @@ const words = strings.reckoning;
 
 /** A third of this width fits "9,999" in the large figure style. */
 const MIN_WIDTH_FOR_LARGE_FIGURES = 360;
-const MAX_COUNT_FOR_LARGE_FIGURES = 9999;
+/** Tiles are equally wide until a figure has more characters than this. */
+const MAX_LENGTH_AT_EQUAL_WIDTH = 5;
 
 function selectCalls({ scores, right, calls, callsRight }: Figures): Omit<Selection, 'title'> {
   if (calls === 0) return { explanation: words.callsRight.noCalls, dossiers: listLatestFirst(scores) };
@@ -34,8 +35,7 @@ export function HeadlineTiles({ overall }: { overall: Figures }) {
   const isStacked = useIsLargeText();
   const { width, fontScale } = useWindowDimensions();
   const { scores } = overall;
-  const fitsLargeFigures =
-    width / fontScale >= MIN_WIDTH_FOR_LARGE_FIGURES && scores.length <= MAX_COUNT_FOR_LARGE_FIGURES;
+  const fitsLargeFigures = width / fontScale >= MIN_WIDTH_FOR_LARGE_FIGURES;
 
   const tiles = [
     {
@@ -58,11 +58,9 @@ export function HeadlineTiles({ overall }: { overall: Figures }) {
           key={title}
           aria-label={`${title} ${figure}`}
           onPress={() => openSelection({ title, ...select() })}
-          style={[card, !isStacked && styles.tile]}
+          style={[card, styles.tile, !isStacked && { flex: Math.max(figure.length, MAX_LENGTH_AT_EQUAL_WIDTH) }]}
         >
-          <Text variant={fitsLargeFigures ? 'figureLarge' : 'figure'} numberOfLines={1} adjustsFontSizeToFit>
-            {figure}
-          </Text>
+          <Text variant={fitsLargeFigures ? 'figureLarge' : 'figure'}>{figure}</Text>
           <Text variant="caption" tone="muted">
             {title}
           </Text>
@@ -74,5 +72,5 @@ export function HeadlineTiles({ overall }: { overall: Figures }) {
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
-  tile: { flex: 1, paddingRight: space.none },
+  tile: { paddingRight: space.none },
 });

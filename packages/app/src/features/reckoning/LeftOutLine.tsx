@@ -31,4 +31,6 @@ export function LeftOutLine({ leftOut }: { leftOut: LeftOut }) {
   );
 }
 
-const styles = StyleSheet.create({ line: { minHeight: size.touch, maxWidth: '100%', rowGap: space.none } });
+const styles = StyleSheet.create({
+  line: { minHeight: size.touch, maxWidth: '100%', alignContent: 'center', rowGap: space.none },
+});

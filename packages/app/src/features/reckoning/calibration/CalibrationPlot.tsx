@@ -65,7 +65,9 @@ function CountHistogram({ bins, plot }: { bins: CalibrationBin[]; plot: Plot }) 
   const counts = bins.map(({ scores }) => scores.length);
   const binWidth = (plot.right - plot.left) / bins.length;
   const toHeight = scaleLinear([0, Math.max(...counts)], [1, plot.bottom - plot.top]);
-  const doLabelsFit = counts.every((count) => context.measureText(formatCompact(count)) <= binWidth);
+  const doLabelsFit = counts.every(
+    (count) => context.measureText(formatCompact(count)) + HISTOGRAM_BAR_GAP <= binWidth,
+  );
   const axisTitle = { position: (plot.top + plot.bottom) / 2, label: strings.reckoning.calibration.countAxis };
 
   return (

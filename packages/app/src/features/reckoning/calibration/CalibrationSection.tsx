@@ -42,7 +42,7 @@ export function CalibrationSection({ bins, confidence, callsRight }: Calibration
   return (
     <Section title={words.title} about={words.about} aside={words.aside}>
       <Column gap="md">
-        {callsRight !== null && <ConfidenceSummary confidence={confidence} callsRight={callsRight} />}
+        <ConfidenceSummary confidence={confidence} callsRight={callsRight} />
         <CalibrationChart bins={bins} onSelect={openBin} />
       </Column>
       <TextButton

@@ -59,19 +59,19 @@ function CloserCounts({ closer }: Pick<AgainstMarket, 'closer'>) {
   return (
     <Row wrap style={styles.counts}>
       {CLOSER_SIDES.map(({ side, tone }) => {
-        const { title, explanation } = words.closer[side];
+        const { label, title, explanation } = words.closer[side];
         const count = formatCount(closer[side].length);
         function openDossiers() {
           const dossiers = listDescending(closer[side], ({ error, marketError }) => Math.abs(error - marketError));
           openSelection({ title, explanation, dossiers });
         }
         return (
-          <Touchable key={side} aria-label={`${title} ${count}`} onPress={openDossiers} style={styles.count}>
+          <Touchable key={side} aria-label={`${label} ${count}`} onPress={openDossiers} style={styles.count}>
             <Text variant="figure" tone={tone}>
               {count}
             </Text>
             <Text variant="caption" tone="muted">
-              {title}
+              {label}
             </Text>
           </Touchable>
         );

@@ -68,6 +68,7 @@ function ScrollingChart({ months, onSelect, width }: MonthChartProps & { width: 
           showsHorizontalScrollIndicator={false}
           snapToInterval={columns.columnWidth}
           onContentSizeChange={() => scrollToMonth(monthCount - 1)}
+          onScrollBeginDrag={() => overviewSelection.set(null)}
           style={StyleSheet.absoluteFill}
         >
           {months.map((figures, index) => (
