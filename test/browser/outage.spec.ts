@@ -44,5 +44,5 @@ test('a malformed record is left out of its list', async ({ page }) => {
 test('an old copy from a server whose source is down shows its age', async ({ page }) => {
   await transformAnswers(page, '**/api/lobby', (lobby) => ({ ...lobby, fetchedAt: toInstant(Date.now() - 2 * DAY) }));
   await openLobby(page);
-  await expect(getBanner(page)).toHaveText(/^Source delayed · Last updated \d+ \w{3}/);
+  await expect(getBanner(page)).toHaveText(/^Out of date · Last updated \d+ \w{3}/);
 });

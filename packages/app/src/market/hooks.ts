@@ -14,7 +14,7 @@ import { isKind } from './failures';
 
 export type Trouble = 'offline' | 'failed' | 'notFound';
 
-/** The server crawls its slowest source hourly, so an older answer means that it cannot reach the source. */
+/** The server crawls its slowest source hourly, so data older than this is not being refreshed. */
 const MAX_NORMAL_AGE = 2 * HOUR;
 
 /** Show `data` whenever there is some, whatever the trouble. With neither, it is still loading. */
@@ -24,7 +24,7 @@ export interface MarketView<Data = unknown> {
   trouble: Trouble | undefined;
   /** `data` belongs to the previous input; see `keepPrevious`. */
   isPlaceholder?: boolean;
-  /** The request succeeded, but the server had only an old copy. */
+  /** `data` is old: the server cannot reach its source, or the first refresh after a launch is still running. */
   isDelayed?: boolean;
 }
 
@@ -60,14 +60,14 @@ function useObserverOptions({ keepPrevious, ...options }: MarketOptions = {}) {
 
 interface QueryResult<Data> {
   data: Data | undefined;
-  dataUpdatedAt: number;
   isPlaceholderData: boolean;
   failureReason: Error | null;
   error: Error | null;
 }
 
 function useMarketView<Data>(result: QueryResult<Data>, getFetchedAt: (data: Data) => Instant | undefined) {
-  const isOnline = useStore(useServices().market.$isOnline);
+  const { market, clock } = useServices();
+  const isOnline = useStore(market.$isOnline);
   const failure = result.failureReason ?? result.error;
   const data = result.isPlaceholderData && failure ? undefined : result.data;
   const fetchedAt = data === undefined ? undefined : getFetchedAt(data);
@@ -83,7 +83,7 @@ function useMarketView<Data>(result: QueryResult<Data>, getFetchedAt: (data: Dat
     fetchedAt,
     trouble,
     isPlaceholder: result.isPlaceholderData && !failure,
-    isDelayed: fetchedAt !== undefined && result.dataUpdatedAt - Date.parse(fetchedAt) > MAX_NORMAL_AGE,
+    isDelayed: fetchedAt !== undefined && clock.now() - Date.parse(fetchedAt) > MAX_NORMAL_AGE,
   };
 }
 

@@ -7,7 +7,7 @@ export const market = {
   cannotRefresh: 'You are offline. Foreword will refresh when you reconnect.',
 
   lastUpdated: (why: string, when: string) => `${why} · Last updated ${when}`,
-  stale: { offline: 'Offline', failed: 'Could not refresh', notFound: 'No longer listed', delayed: 'Source delayed' },
+  stale: { offline: 'Offline', failed: 'Could not refresh', notFound: 'No longer listed', delayed: 'Out of date' },
 
   offline: { title: 'No market data yet, connect to load.', body: 'Your dossiers work without a connection.' },
   failed: {

@@ -44,7 +44,7 @@ export function LobbyScreen() {
             </Column>
           )}
         </MarketState>
-        <OpenDossiers />
+        <OpenDossiers hasMarketData={lobby.data !== undefined} />
       </ScrollView>
     </Screen>
   );

@@ -10,7 +10,7 @@ import { DossierRow } from './rows';
 import { RowSection } from './sections';
 
 /** Nearest horizon first. The dossiers load after the first paint, and this section comes with them. */
-export const OpenDossiers = memo(function OpenDossiers() {
+export const OpenDossiers = memo(function OpenDossiers({ hasMarketData }: { hasMarketData: boolean }) {
   const navigation = useNavigation();
   const status = useStore(useServices().dossiers.$status);
   const all = useAllDossiers();
@@ -23,7 +23,8 @@ export const OpenDossiers = memo(function OpenDossiers() {
     [all],
   );
 
-  if (status !== 'ready') return null;
+  // The empty section invites the reader to choose a question, which needs market data.
+  if (status !== 'ready' || (open.length === 0 && !hasMarketData)) return null;
   return (
     <RowSection name="openDossiers" items={open} onOverflow={() => navigation.navigate('Tabs', { screen: 'Dossiers' })}>
       {(dossier) => <DossierRow key={dossier.id} dossier={dossier} />}

@@ -60,7 +60,7 @@ const SeriesRow = memoRow(function SeriesRow({ series }: { series: Series }) {
           <Text variant="caption" tone="muted">
             {dotted(
               strings.programmes.openEvents(openEventCount),
-              volume24h > 0 && strings.market.tradedToday(volume24h),
+              volume24h > 0 && strings.event.traded(volume24h),
               strings.common.source[source],
             )}
           </Text>

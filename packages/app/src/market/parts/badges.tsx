@@ -1,10 +1,11 @@
 import type { Question } from '@foreword/domain/market';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { formatSide } from '../../format/question';
 import { strings } from '../../strings';
 import { Badge } from '../../ui/Badge';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 
 type Standing = Pick<Question, 'status' | 'result'>;
 
@@ -22,18 +23,22 @@ export function StatusBadge({ question }: { question: Standing }) {
   return <Badge label={strings.common.status[standing]} tone={TONES[standing]} />;
 }
 
-/** The same in a word, for the end of a row: Closed, Yes, No (Denver) or Other. */
+/** The same in a word, for the end of a row: Closed, Yes, No or Other. A named side goes under it. */
 export function ResultBadge({ question }: { question: Standing & Partial<Pick<Question, 'sideNames'>> }) {
   const standing = standingOf(question);
-  const isSide = standing === 'yes' || standing === 'no';
-  const label = isSide ? formatSide(standing, { sideNames: null, ...question }) : strings.market.result[standing];
+  const sideName = standing === 'yes' || standing === 'no' ? question.sideNames?.[standing] : undefined;
   return (
-    <View style={styles.rowEnd}>
-      <Badge label={label} tone={TONES[standing]} />
-    </View>
+    <Column gap="xxs" style={styles.rowEnd}>
+      <Badge label={strings.market.result[standing]} tone={TONES[standing]} />
+      {sideName !== undefined && (
+        <Text variant="caption" tone={TONES[standing]} align="right" numberOfLines={2} proportional>
+          {sideName}
+        </Text>
+      )}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  rowEnd: { maxWidth: '45%' },
+  rowEnd: { maxWidth: '33%', alignItems: 'flex-end' },
 });

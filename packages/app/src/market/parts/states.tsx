@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import type { MarketView, Trouble } from '../hooks';
 
+import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { SECOND } from '@foreword/domain/time';
 import { useServices } from '../../services/context';
 import { strings } from '../../strings';
 import { TextButton } from '../../ui/Button';
@@ -15,6 +17,23 @@ import { SkeletonRows } from '../../ui/Skeleton';
 import { PullToRefresh } from './refreshing';
 
 const ICONS = { offline: WifiOff, failed: CloudAlert, notFound: SearchX, delayed: ClockAlert };
+
+/** A normal refresh replaces old data within this time, so the banner does not flash at every launch. */
+const BANNER_DELAY = 2 * SECOND;
+
+/** True once `isActive` has been true for BANNER_DELAY. */
+function useDelayedFlag(isActive = false) {
+  const [hasElapsed, setElapsed] = useState(false);
+  useEffect(() => {
+    if (!isActive) return;
+    const timer = setTimeout(() => setElapsed(true), BANNER_DELAY);
+    return () => {
+      clearTimeout(timer);
+      setElapsed(false);
+    };
+  }, [isActive]);
+  return isActive && hasElapsed;
+}
 
 function useRetry(trouble: Trouble | undefined) {
   const { market } = useServices();
@@ -25,7 +44,8 @@ function useRetry(trouble: Trouble | undefined) {
 export function FreshnessBanner({ of: { fetchedAt, trouble, isDelayed } }: { of: MarketView }) {
   const { dates } = useServices();
   const retry = useRetry(trouble);
-  const reason = trouble ?? (isDelayed ? 'delayed' : undefined);
+  const isStillDelayed = useDelayedFlag(isDelayed);
+  const reason = trouble ?? (isStillDelayed ? 'delayed' : undefined);
   if (!reason || !fetchedAt) return null;
   const when = dates.daysAhead(fetchedAt) === 0 ? dates.time(fetchedAt) : dates.dayAndTime(fetchedAt);
   return (
