@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { DAY } from '@foreword/domain/time';
+import { setPanelSwitch } from './panel';
 import { openTab, tap } from './steps';
 
 export const getButtons = (scope, name) => scope.getByRole('button', { name });
@@ -42,11 +43,7 @@ export async function scrollUntilVisible(page, locator) {
 }
 
 /** Sets airplane mode, which outlasts a reload. */
-export async function setOffline(page, isOffline) {
-  await tap(page, 'Developer panel');
-  await page.getByRole('switch', { name: 'Go offline' }).setChecked(isOffline);
-  await tap(page, 'Hide the panel');
-}
+export const setOffline = (page, isOffline) => setPanelSwitch(page, 'Go offline', isOffline);
 
 export async function restartOffline(page, { daysLater = 0 } = {}) {
   await setOffline(page, true);
