@@ -4,6 +4,8 @@ import type { Calls, ParsedInput } from '../calls/calls';
 import type { Parts } from '../parts';
 import type { ReadyAnswer } from './readyAnswer';
 
+import { parse as parseQuery } from 'node:querystring';
+
 import { normalizeIP } from '@fastify/rate-limit';
 import { LRUCache } from 'lru-cache';
 
@@ -16,7 +18,7 @@ import { prepareAnswer, sendAnswer } from './readyAnswer';
 
 const READY_ANSWERS = { ttl: 2 * SECOND, max: 5000, maxSize: 16 * 2 ** 20 };
 
-type Request = FastifyRequest<{ Querystring: Record<string, unknown>; Params: { id?: string } }>;
+type Request = FastifyRequest<{ Querystring: { unparsed?: string }; Params: { id?: string } }>;
 
 /** Calls that share a path are told apart by the names in the query. */
 function chooseCall(names: CallName[], query: object): CallName {
@@ -26,9 +28,14 @@ function chooseCall(names: CallName[], query: object): CallName {
   return name;
 }
 
-async function answer<Name extends CallName>(calls: Calls, name: Name, request: Request): Promise<ReadyAnswer> {
-  const input = API[name].input.parse({ ...request.query, ...request.params }) as ParsedInput<Name>;
-  const body = await calls[name](input, normalizeIP(request.ip));
+async function runCall<Name extends CallName>(
+  calls: Calls,
+  name: Name,
+  rawInput: object,
+  client: string,
+): Promise<ReadyAnswer> {
+  const input = API[name].input.parse(rawInput) as ParsedInput<Name>;
+  const body = await calls[name](input, client);
   const isPartial = 'unavailable' in body && body.unavailable.length > 0;
   return prepareAnswer(body, isPartial ? 0 : SHARED_SECONDS[name]);
 }
@@ -38,7 +45,7 @@ export function addApiRoutes(app: FastifyInstance, parts: Parts) {
   const { calls, forget } = createCalls(parts);
   const answers = new LRUCache<string, ReadyAnswer, () => Promise<ReadyAnswer>>({
     ...READY_ANSWERS,
-    sizeCalculation: ({ plain, gzipped }, url) => plain.length + gzipped.length + url.length,
+    sizeCalculation: ({ byteCount }, url) => byteCount + url.length,
     ttlResolution: 0,
     perf: parts.clock,
     ignoreFetchAbort: true,
@@ -48,10 +55,13 @@ export function addApiRoutes(app: FastifyInstance, parts: Parts) {
   for (const [path, names] of Object.entries(CALLS_BY_PATH)) {
     app.get(path, (request: Request, reply) => {
       const ready = answers.get(request.url);
-      if (ready) return void sendAnswer(request, reply, ready);
-      const name = chooseCall(names, request.query);
+      if (ready) return sendAnswer(request, reply, ready);
+
+      const query = parseQuery(request.query.unparsed ?? '');
+      const name = chooseCall(names, query);
+      const prepare = () => runCall(calls, name, { ...query, ...request.params }, normalizeIP(request.ip));
       return answers
-        .forceFetch(request.url, { context: () => answer(calls, name, request) })
+        .forceFetch(request.url, { context: prepare })
         .then((prepared) => sendAnswer(request, reply, prepared));
     });
   }

@@ -8,6 +8,7 @@ import { ZodError } from 'zod';
 
 import { badCursor, Refusal } from '../calls/refusals';
 import { CursorRefused, SourceUnavailable } from '../sources/source';
+import { UNCACHEABLE_HEADERS } from './headers';
 
 const SOURCE_DOWN = 'The source of this market data cannot be reached just now.';
 
@@ -28,7 +29,7 @@ function toRefusal(error: Failure): Refusal | undefined {
 
 export function refuse(reply: FastifyReply, { status, message, retryAfterSeconds }: Refusal) {
   if (retryAfterSeconds !== undefined) reply.header('retry-after', Math.max(1, Math.ceil(retryAfterSeconds)));
-  void reply.code(status).header('cache-control', 'no-store').send({ error: STATUS_CODES[status], message });
+  void reply.code(status).headers(UNCACHEABLE_HEADERS).send({ error: STATUS_CODES[status], message });
 }
 
 export const errorHandler = (log: Log) => (err: Failure, request: FastifyRequest, reply: FastifyReply) => {

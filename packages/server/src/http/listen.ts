@@ -1,7 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Parts } from '../parts';
 
-import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import { fastify } from 'fastify';
 
@@ -30,14 +29,14 @@ export async function listen(parts: Parts) {
     requestTimeout: 30 * SECOND,
     // A request that arrives on an open connection during shutdown gets its normal response.
     return503OnClosing: false,
-    routerOptions: { maxParamLength: 1024 },
+    // The routes parse the query only on a cache miss: decoding 100 ids costs as much as sending the cached response.
+    routerOptions: { maxParamLength: 1024, querystringParser: (unparsed) => ({ unparsed }) },
     frameworkErrors: errorHandler(log),
   });
   app.setErrorHandler(errorHandler(log));
   app.setNotFoundHandler((_request, reply) => refuse(reply, notFound('route')));
   app.removeAllContentTypeParsers();
 
-  await app.register(cors, { methods: 'GET,HEAD', exposedHeaders: 'ETag,Retry-After', maxAge: 86_400 });
   await app.register(rateLimit, {
     max: settings.rateLimit,
     timeWindow: MINUTE,

@@ -5,6 +5,7 @@ import { once } from 'es-toolkit';
 
 import { SECOND } from '@foreword/domain/time';
 import { requireCatalogue } from '../calls/refusals';
+import { UNCACHEABLE_HEADERS } from './headers';
 import { openApiDocument } from './openapi';
 import { prepareAnswer, sendAnswer } from './readyAnswer';
 
@@ -27,11 +28,11 @@ function health({ sources, store, clock }: Parts) {
 }
 
 export function addOperatorRoutes(app: FastifyInstance, parts: Parts) {
-  app.get('/health', UNLIMITED, (_request, reply) => reply.header('cache-control', 'no-store').send(health(parts)));
+  app.get('/health', UNLIMITED, (_request, reply) => reply.headers(UNCACHEABLE_HEADERS).send(health(parts)));
 
   app.get('/ready', UNLIMITED, (_request, reply) => {
     requireCatalogue(parts.store);
-    return reply.header('cache-control', 'no-store').send({ ready: true });
+    return reply.headers(UNCACHEABLE_HEADERS).send({ ready: true });
   });
 
   const document = once(() => prepareAnswer(openApiDocument(), 3600));

@@ -1,3 +1,4 @@
+import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { hash } from 'node:crypto';
@@ -5,37 +6,57 @@ import { gzipSync } from 'node:zlib';
 
 import { negotiate } from '@fastify/accept-negotiator';
 
-/** An answer with all its work done, so that sending it again costs almost nothing. */
-export interface ReadyAnswer {
-  plain: Buffer;
-  gzipped: Buffer;
-  tag: string;
-  headers: Record<string, string>;
+import { getCommonHeaders } from './headers';
+
+interface PreparedResponse {
+  status: number;
+  headers: OutgoingHttpHeaders;
+  body?: Buffer;
 }
 
-/** Shared caches may keep the answer for `sharedSeconds`. A phone always asks again, with the tag. */
+/** Every response that one answer can become, serialised in advance so that sending it again costs almost nothing. */
+export interface ReadyAnswer {
+  tag: string;
+  byteCount: number;
+  plain: PreparedResponse;
+  gzipped: PreparedResponse;
+  notModified: PreparedResponse;
+}
+
 export function prepareAnswer(answer: unknown, sharedSeconds: number): ReadyAnswer {
-  const plain = Buffer.from(JSON.stringify(answer));
-  const tag = `"${hash('sha1', plain, 'base64url')}"`;
-  return {
-    plain,
-    // zlib returns a view of a much larger buffer, which a copy lets go.
-    gzipped: Buffer.from(gzipSync(plain)),
-    tag,
+  const plainBody = Buffer.from(JSON.stringify(answer));
+  // zlib returns a view of a much larger buffer, which a copy lets go.
+  const gzippedBody = Buffer.from(gzipSync(plainBody));
+  const tag = `"${hash('sha1', plainBody, 'base64url')}"`;
+  const headers = { etag: `W/${tag}`, vary: 'Accept-Encoding', ...getCommonHeaders(sharedSeconds) };
+
+  const buildResponse = (body: Buffer, encodingHeaders = {}): PreparedResponse => ({
+    status: 200,
     headers: {
-      etag: `W/${tag}`,
-      'cache-control': sharedSeconds > 0 ? `public, max-age=0, s-maxage=${sharedSeconds}` : 'no-store',
-      vary: 'Accept-Encoding',
+      'content-type': 'application/json; charset=utf-8',
+      'content-length': String(body.length),
+      ...encodingHeaders,
+      ...headers,
     },
+    body,
+  });
+  return {
+    tag,
+    byteCount: plainBody.length + gzippedBody.length,
+    plain: buildResponse(plainBody),
+    gzipped: buildResponse(gzippedBody, { 'content-encoding': 'gzip' }),
+    notModified: { status: 304, headers },
   };
 }
 
-export function sendAnswer({ headers }: FastifyRequest, reply: FastifyReply, answer: ReadyAnswer): FastifyReply {
-  reply.headers(answer.headers);
-  const known = headers['if-none-match'];
-  if (known === '*' || known?.includes(answer.tag)) return reply.code(304).send();
+function selectResponse({ headers }: FastifyRequest, answer: ReadyAnswer): PreparedResponse {
+  const knownTags = headers['if-none-match'];
+  if (knownTags === '*' || knownTags?.includes(answer.tag)) return answer.notModified;
+  return negotiate(headers['accept-encoding'] ?? '', ['gzip']) ? answer.gzipped : answer.plain;
+}
 
-  reply.type('application/json; charset=utf-8');
-  if (!negotiate(headers['accept-encoding'] ?? '', ['gzip'])) return reply.send(answer.plain);
-  return reply.header('content-encoding', 'gzip').send(answer.gzipped);
+/** Writes to the raw response, because `reply.send` would process every header again on each request. */
+export function sendAnswer(request: FastifyRequest, reply: FastifyReply, answer: ReadyAnswer): void {
+  const { status, headers, body } = selectResponse(request, answer);
+  reply.hijack().raw.writeHead(status, headers).end(body);
 }
