@@ -1,6 +1,7 @@
 import { DAY } from '@foreword/domain/time';
 import { QUESTIONS } from '../../dev/market/samples';
 import { expect, test } from './support/fixtures';
+import { selectOption } from './support/market';
 import { setPanelSwitch } from './support/panel';
 import { openQuestion } from './support/question';
 import { returnToForeground, tap } from './support/steps';
@@ -9,7 +10,6 @@ const id = QUESTIONS.fedCut;
 const EMPTY_MESSAGE = 'Nothing has crossed today.';
 
 const getRows = (page, side = '') => page.getByRole('group', { name: new RegExp(`, ${side}.* at \\d+, count `) });
-const selectSide = (page, name) => page.getByRole('radio', { name }).click();
 
 async function openTape(page, title) {
   await openQuestion(page, title);
@@ -33,7 +33,7 @@ test('acceptance check 5: the No filter shows only No-side trades', async ({ pag
   await openTape(page);
   await expect(getRows(page, 'Yes')).toHaveCount(5);
 
-  await selectSide(page, 'No');
+  await selectOption(page, 'No');
 
   await expect(getRows(page)).toHaveCount(5);
   await expect(getRows(page, 'No')).toHaveCount(5);
@@ -49,7 +49,7 @@ test("a row shows the time, the side, that side's price and the count", async ({
 test('named sides stand beside Yes and No', async ({ page, standIn }) => {
   await standIn.command({ type: 'addTrades', id: QUESTIONS.teams, count: 2 });
   await openTape(page, /Boston vs\. Denver/);
-  await selectSide(page, 'No (Denver)');
+  await selectOption(page, 'No (Denver)');
 
   await expect(getRows(page).first()).toContainText('No (Denver)');
 });
@@ -113,7 +113,7 @@ test('a refresh further down leaves the visible rows where they are', async ({ p
 test('a filter keeps looking past pages with no match', async ({ page, standIn }) => {
   await setTrades(standIn, { count: 3, side: 'no' }, { count: 1200, side: 'yes' });
   await openTape(page);
-  await selectSide(page, 'No');
+  await selectOption(page, 'No');
 
   await expect(getRows(page, 'No')).toHaveCount(3);
 });
@@ -121,7 +121,7 @@ test('a filter keeps looking past pages with no match', async ({ page, standIn }
 test('a filter asks before it looks past its bound', async ({ page, standIn }) => {
   await setTrades(standIn, { count: 3, side: 'no' }, { count: 2400, side: 'yes' });
   await openTape(page);
-  await selectSide(page, 'No');
+  await selectOption(page, 'No');
   await expect(page.getByRole('button', { name: 'Keep looking' })).toBeVisible();
   await expect(page.getByText(EMPTY_MESSAGE)).toBeHidden();
 

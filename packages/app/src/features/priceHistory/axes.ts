@@ -18,6 +18,7 @@ const MIN_PRICE_SPAN = 10;
 const PRICE_PADDING = 1;
 /** The target distance between time ticks, in ems. */
 const TIME_TICK_SPACING = 6;
+const MIN_TIME_TICK_COUNT = 3;
 const TAG_GAP = 1;
 
 export function createPriceScale(samples: Sample[], { top, bottom }: Plot) {
@@ -29,7 +30,7 @@ export function createPriceScale(samples: Sample[], { top, bottom }: Plot) {
 
 /** A tick at local midnight shows its day, and any other tick its time. */
 export function getTimeTicks(timeScale: ScaleTime<number, number>, frame: Frame, plot: Plot, uses24Hours: boolean) {
-  const tickCount = (plot.right - plot.left) / (TIME_TICK_SPACING * frame.fontSize);
+  const tickCount = Math.max(MIN_TIME_TICK_COUNT, (plot.right - plot.left) / (TIME_TICK_SPACING * frame.fontSize));
   const ticks = timeScale.ticks(tickCount).map((date): Tick => {
     const isMidnight = date.getHours() === 0 && date.getMinutes() === 0;
     return { position: timeScale(date), label: isMidnight ? formatDayLabel(date) : formatTimeLabel(date, uses24Hours) };

@@ -10,7 +10,7 @@ export interface Sample {
   value: number;
 }
 
-/** Both lists are sorted by time and lie within [`startTime`, `endTime`]. */
+/** Both lists hold one sample per change of value, sorted by time, within [`startTime`, `endTime`]. */
 export interface PriceSeries {
   startTime: number;
   endTime: number;
@@ -39,14 +39,14 @@ function trimStart(samples: Sample[], startTime: number): Sample[] {
 
 const sortByTime = (samples: Sample[]) => samples.sort((a, b) => a.time - b.time);
 
-/** One sample per change of reading. A revision saved since the prices were fetched is drawn at `endTime`. */
+const removeRepeats = (samples: Sample[]) => samples.filter(({ value }, index) => value !== samples[index - 1]?.value);
+
+/** A revision saved since the prices were fetched is drawn at `endTime`. */
 function getReadingSamples(dossier: Dossier, endTime: number): Sample[] {
-  return sortByTime(
-    dossier.revisions
-      .filter((revision) => !isAfterClose(dossier, revision))
-      .filter(({ reading }, index, revisions) => reading !== revisions[index - 1]?.reading)
-      .map(({ savedAt, reading }) => ({ time: Math.min(Date.parse(savedAt), endTime), value: reading })),
-  );
+  const samples = dossier.revisions
+    .filter((revision) => !isAfterClose(dossier, revision))
+    .map(({ savedAt, reading }) => ({ time: Math.min(Date.parse(savedAt), endTime), value: reading }));
+  return removeRepeats(sortByTime(samples));
 }
 
 /** The question's own price, if it is newer than the history, so that the line ends at the price on the screen. */
@@ -79,7 +79,7 @@ export function buildPriceSeries({ history, dayCount, question, dossier }: Serie
   return {
     startTime,
     endTime,
-    prices: currentSample && prices.length > 0 ? [...prices, currentSample] : prices,
+    prices: removeRepeats(currentSample && prices.length > 0 ? [...prices, currentSample] : prices),
     readings: dossier ? trimStart(getReadingSamples(dossier, endTime), startTime) : [],
   };
 }

@@ -31,6 +31,6 @@ export function describeSeries({ startTime, endTime, prices, readings }: PriceSe
 export function getSparseSeriesCaption({ startTime, prices }: PriceSeries): string | undefined {
   const [first] = prices;
   if (!first) return strings.charts.noPrices;
-  if (prices.some(({ value }) => value !== first.value)) return undefined;
+  if (prices.length > 1) return undefined;
   return first.time > startTime ? strings.charts.onePrice : strings.charts.unchanged;
 }

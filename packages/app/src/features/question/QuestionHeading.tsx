@@ -18,7 +18,7 @@ import { describeRank, describeTiming, getOutcomeSubtitle } from './wording';
 export function QuestionHeading({ question }: { question: Question }) {
   const { dates } = useServices();
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row wrap>
         <StatusBadge question={question} />
         <Text variant="caption" tone="muted" style={styles.shrinking}>
@@ -43,7 +43,7 @@ function EventLink({ question }: { question: Question }) {
     <Touchable style={styles.link} onPress={() => navigation.navigate('Event', { eventId })}>
       <Row wrap>
         {name ? (
-          <Text variant="heading" tone="secondary" style={styles.shrinking}>
+          <Text variant="heading" tone="secondary" proportional style={styles.shrinking}>
             {name}
           </Text>
         ) : null}
@@ -60,5 +60,5 @@ function EventLink({ question }: { question: Question }) {
 
 const styles = StyleSheet.create({
   shrinking: { flexShrink: 1 },
-  link: { minHeight: size.touch, justifyContent: 'center', marginVertical: -space.sm },
+  link: { minHeight: size.touch, justifyContent: 'center', marginTop: -space.md, marginBottom: -space.sm },
 });

@@ -15,11 +15,11 @@ export function QuestionLine({ question }: { question: Question }) {
   const outcome = getOutcomeSubtitle(question);
   return (
     <Row wrap inset style={styles.line}>
-      <Text variant="detail" tone="secondary" numberOfLines={MAX_LINE_COUNT}>
+      <Text variant="detail" tone="secondary" proportional numberOfLines={MAX_LINE_COUNT}>
         {question.title}
       </Text>
       {outcome ? (
-        <Text variant="control" numberOfLines={MAX_LINE_COUNT}>
+        <Text variant="control" proportional numberOfLines={MAX_LINE_COUNT}>
           {outcome}
         </Text>
       ) : null}

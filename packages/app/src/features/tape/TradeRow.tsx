@@ -4,14 +4,15 @@ import type { ViewProps } from 'react-native';
 
 import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import { formatCount } from '../../format/numbers';
 import { formatSide } from '../../format/question';
 import { useServices } from '../../services/context';
 import { strings } from '../../strings';
-import { radius, size, space, themedStyles } from '../../theme';
+import { size, space, themedStyles } from '../../theme';
 import { Badge } from '../../ui/Badge';
+import { Bar } from '../../ui/Bar';
 import { Row } from '../../ui/layout';
 import { Bone, Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
@@ -22,6 +23,10 @@ const words = strings.tape;
 const TIME_WIDTH = { hours24: 64, hours12: 84 };
 const PRICE_WIDTH = 40;
 const PAIR_WIDTHS = { first: 156, second: 124 };
+
+const BAR_WIDTH = 64;
+/** Keeps the smallest trade's bar visible. */
+const MIN_BAR_RATIO = 0.05;
 
 type TapeColumnsProps = ViewProps & Record<'time' | 'side' | 'price' | 'count', ReactNode>;
 
@@ -76,7 +81,7 @@ export const TradeRow = memo(function TradeRow({ trade, sideNames, fullBarCount 
   const time = useServices().dates.timeWithSeconds(trade.createdAt);
   const side = formatSide(trade.side, { sideNames });
   const count = formatCount(trade.count);
-  const barRatio = Math.min(1, trade.count / fullBarCount);
+  const barRatio = clamp(trade.count / fullBarCount, MIN_BAR_RATIO, 1);
   return (
     <TapeColumns
       accessible
@@ -84,20 +89,18 @@ export const TradeRow = memo(function TradeRow({ trade, sideNames, fullBarCount 
       aria-label={words.trade({ time, side, price: trade.price, count })}
       style={styles.row}
       time={
-        <Text variant="detail" tone="secondary" style={styles.figure}>
+        <Text variant="detail" tone="secondary">
           {time}
         </Text>
       }
       side={<Badge label={side} tone={trade.side} />}
-      price={
-        <Text variant="bodyStrong" style={styles.figure}>
-          {trade.price}
-        </Text>
-      }
+      price={<Text variant="bodyStrong">{trade.price}</Text>}
       count={
         <>
-          <View style={[styles.bar, styles[trade.side], { width: `${barRatio * 100}%` }]} />
-          <Text style={styles.figure}>{count}</Text>
+          <Text>{count}</Text>
+          <View style={styles.bar}>
+            <Bar share={barRatio} tone={trade.side} isThin />
+          </View>
         </>
       }
     />
@@ -124,13 +127,11 @@ export function TradeRowsSkeleton({ rowCount }: { rowCount: number }) {
 
 const useStyles = themedStyles((colours) => ({
   columns: { alignContent: 'center', marginHorizontal: space.lg, paddingVertical: space.sm },
-  row: { minHeight: 38, borderTopWidth: size.hairline, borderTopColor: colours.grid },
+  row: { minHeight: size.touch, borderTopWidth: size.hairline, borderTopColor: colours.grid },
   pair: { flexGrow: 1, flexShrink: 1 },
   side: { flex: 1, alignItems: 'flex-start' },
   price: { alignItems: 'flex-end' },
-  count: { flexGrow: 1, alignItems: 'flex-end', paddingRight: space.xs },
-  figure: { fontVariant: ['tabular-nums'] },
-  bar: { position: 'absolute', top: 0, right: 0, bottom: 0, borderRadius: radius.badge },
-  yes: { backgroundColor: colours.yesTint },
-  no: { backgroundColor: colours.noTint },
+  count: { flexGrow: 1, alignItems: 'flex-end' },
+  // Mirrored, so that the bar grows from the same edge as the digits.
+  bar: { width: BAR_WIDTH, transform: [{ scaleX: -1 }] },
 }));
