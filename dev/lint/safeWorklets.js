@@ -74,8 +74,9 @@ export const safeWorklets = {
     }
 
     function checkProperty({ name, parent }) {
+      if (!isJsOnlyFunction(name)) return;
       const declarations = checker.getContextualType(parent)?.getProperty(name.getText())?.declarations ?? [];
-      if (declarations.some(hasWorkletTag) && isJsOnlyFunction(name)) report(name, 'workletExpected');
+      if (declarations.some(hasWorkletTag)) report(name, 'workletExpected');
     }
 
     function checkCall(call, worklet) {
