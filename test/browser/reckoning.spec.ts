@@ -72,6 +72,7 @@ test('first readings expose an early miss, in the tiles and in the list behind t
   await openReckoning(page, [settled(revised(aDossier({ reading: 20 }), { reading: 90 }), 'yes')]);
   await expectTiles(page, { scored: 1, callsRight: '100%', averageError: '0.10' });
 
+  await tap(page, 'Final readings');
   await selectOption(page, 'First readings');
   await expectTiles(page, { scored: 1, callsRight: '0%', averageError: '0.80' });
   await tap(page, 'Average error 0.80');
@@ -89,6 +90,7 @@ test('period, tag and category narrow the figures together, and can be cleared',
   ];
   await openReckoning(page, dossiers, [tag]);
 
+  await tap(page, 'Period');
   await selectOption(page, '12 months');
   await expectTiles(page, { scored: 3, callsRight: '67%', averageError: '0.40' });
   await tap(page, 'Tag');

@@ -22,6 +22,7 @@ export const reckoning = {
     anyCategory: 'Any category',
     readings: 'Readings to score',
     readingOptions: { final: 'Final readings', first: 'First readings' },
+    shortReadings: { final: 'Final', first: 'First' },
     clear: 'Clear filters',
   },
 

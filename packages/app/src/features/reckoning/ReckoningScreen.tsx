@@ -16,7 +16,7 @@ import { space } from '../../theme';
 import { TabHeader } from '../../ui/headers';
 import { Screen } from '../../ui/Screen';
 import { EmptyReckoning } from './EmptyReckoning';
-import { FilterChips, ReadingsSwitch } from './FilterControls';
+import { FilterBar } from './FilterBar';
 import { isNarrowed, toScope } from './filters';
 import { ReckoningSkeleton } from './ReckoningSkeleton';
 import { Report } from './Report';
@@ -45,12 +45,11 @@ export function ReckoningScreen() {
       <TabHeader title={strings.common.tabs.Reckoning} subtitle={strings.reckoning.subtitle[appliedFilters.readings]} />
       <WhenDossiersReady skeleton={<ReckoningSkeleton />}>
         {(hasScores || isNarrowed(appliedFilters)) && (
-          <FilterChips filters={filters} tags={tags} onChange={changeFilters} />
+          <FilterBar filters={filters} tags={tags} onChange={changeFilters} />
         )}
         <ScrollView ref={scrollRef} refreshControl={<PullToRefresh />} contentContainerStyle={styles.page}>
           {hasScores ? (
             <ReadingsContext value={appliedFilters.readings}>
-              <ReadingsSwitch filters={filters} onChange={changeFilters} />
               <Report reckoning={reckoning} />
             </ReadingsContext>
           ) : (
@@ -67,5 +66,5 @@ export function ReckoningScreen() {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: space.md, paddingTop: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  page: { flexGrow: 1, paddingTop: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xl },
 });

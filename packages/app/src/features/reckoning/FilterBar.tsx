@@ -1,16 +1,20 @@
 import type { Tag } from '@foreword/domain/dossier';
 import type { Filters } from './filters';
 
+import { StyleSheet } from 'react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+
 import { CATEGORIES } from '@foreword/domain/market';
 import { strings } from '../../strings';
-import { ChipRail, ChoiceChips, MenuChip } from '../../ui/Chips';
-import { Segmented } from '../../ui/Segmented';
+import { TextButton } from '../../ui/Button';
+import { ChipRail, MenuChip } from '../../ui/Chips';
+import { choose } from '../../ui/sheets/choose';
 
 const words = strings.reckoning.filters;
 
 const PERIOD_OPTIONS = [
   { value: undefined, label: words.allTime },
-  ...[12, 3].map((months) => ({ value: months, label: words.lastMonths(months) })),
+  ...[12, 6, 3, 1].map((months) => ({ value: months, label: words.lastMonths(months) })),
 ];
 const CATEGORY_OPTIONS = [
   { value: undefined, label: words.anyCategory },
@@ -18,19 +22,27 @@ const CATEGORY_OPTIONS = [
 ];
 const READINGS_OPTIONS = (['final', 'first'] as const).map((value) => ({ value, label: words.readingOptions[value] }));
 
-interface FilterControlProps {
+interface FilterBarProps {
   filters: Filters;
+  tags: Tag[];
   onChange: (changes: Partial<Filters>) => void;
 }
 
-export function FilterChips({ filters, tags, onChange }: FilterControlProps & { tags: Tag[] }) {
+export function FilterBar({ filters, tags, onChange }: FilterBarProps) {
   const tagOptions = [
     { value: undefined, label: strings.dossiers.anyTag },
     ...tags.map(({ id, name }) => ({ value: id, label: name })),
   ];
+
+  async function chooseReadings() {
+    const selected = READINGS_OPTIONS.find(({ value }) => value === filters.readings);
+    const choice = await choose({ title: words.readings, options: READINGS_OPTIONS, selected });
+    if (choice) onChange({ readings: choice.value });
+  }
+
   return (
     <ChipRail>
-      <ChoiceChips
+      <MenuChip
         label={words.period}
         options={PERIOD_OPTIONS}
         value={filters.periodMonths}
@@ -50,17 +62,16 @@ export function FilterChips({ filters, tags, onChange }: FilterControlProps & { 
         value={filters.category}
         onChange={(category) => onChange({ category })}
       />
+      <TextButton
+        icon={ArrowLeftRight}
+        label={words.shortReadings[filters.readings]}
+        aria-label={words.readingOptions[filters.readings]}
+        tone={filters.readings === 'first' ? 'you' : 'secondary'}
+        onPress={() => void chooseReadings()}
+        style={styles.readings}
+      />
     </ChipRail>
   );
 }
 
-export function ReadingsSwitch({ filters, onChange }: FilterControlProps) {
-  return (
-    <Segmented
-      label={words.readings}
-      options={READINGS_OPTIONS}
-      value={filters.readings}
-      onChange={(readings) => onChange({ readings })}
-    />
-  );
-}
+const styles = StyleSheet.create({ readings: { marginLeft: 'auto' } });
