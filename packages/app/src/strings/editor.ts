@@ -104,6 +104,7 @@ export const editor = {
   },
   horizon: {
     title: 'Horizon',
+    hint: 'When you expect to know',
     named: (date: string) => `Horizon ${date}`,
     distance: (days: number) => (days > 0 ? `in ${plural(days, 'day')}` : `${plural(-days, 'day')} ago`),
   },
@@ -172,7 +173,7 @@ export const editor = {
     afterClose: 'After the close',
     newCounterpoint: 'Counterpoint changed',
     stalePrice: (age: string) => `Price ${age}`,
-    showAll: (count: number) => `Show all ${formatCount(count)}`,
+    showEarlier: 'Show earlier readings',
     savedAt: (when: string) => `Saved ${when}`,
     afterCloseBody: 'This was saved after the close, so it is kept but not scored.',
   },

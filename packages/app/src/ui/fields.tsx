@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import type { TextInputInstance, TextInputProps } from 'react-native';
 
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -14,6 +14,12 @@ import { Icon } from './Icon';
 import { Column, Row, useSurfaces } from './layout';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+
+/** The colour props of a `TextInput`. iOS ignores `cursorColor`, and Android's `selectionColor` is opaque. */
+export function useInputColours(): TextInputProps {
+  const { muted, you } = useColours();
+  return { placeholderTextColor: muted, cursorColor: you, selectionColor: Platform.select({ ios: you }) };
+}
 
 export function FieldError({ message }: { message: string | undefined }) {
   const styles = useStyles();
@@ -42,15 +48,14 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, error, isProse, style, onFocus, onBlur, ...props }: TextFieldProps) {
   const styles = useStyles();
-  const colours = useColours();
+  const inputColours = useInputColours();
   const [isFocused, setFocused] = useState(false);
   return (
     <Column gap="xs">
       <TextInput
         aria-label={label}
         accessibilityHint={error}
-        placeholderTextColor={colours.muted}
-        cursorColor={colours.you}
+        {...inputColours}
         maxFontSizeMultiplier={2}
         onFocus={(event) => {
           setFocused(true);
@@ -83,7 +88,7 @@ interface SearchFieldProps extends Pick<TextInputProps, 'maxLength'> {
 
 export function SearchField({ label, ...props }: SearchFieldProps) {
   const styles = useStyles();
-  const colours = useColours();
+  const inputColours = useInputColours();
   return (
     <Row style={[useSurfaces().control, styles.search]}>
       <Icon glyph={Search} tone="muted" />
@@ -91,8 +96,7 @@ export function SearchField({ label, ...props }: SearchFieldProps) {
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colours.muted}
-        cursorColor={colours.you}
+        {...inputColours}
         maxFontSizeMultiplier={2}
         autoCapitalize="none"
         autoCorrect={false}

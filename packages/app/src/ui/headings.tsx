@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { StyleSheet } from 'react-native';
+
 import { Row } from './layout';
 import { Text } from './Text';
 
@@ -16,7 +18,7 @@ function Heading({ title, aside, isOverline }: HeadingProps & { isOverline?: boo
         {title}
       </Text>
       {typeof aside === 'string' ? (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.aside}>
           {aside}
         </Text>
       ) : (
@@ -31,3 +33,5 @@ export const SectionHeading = (props: HeadingProps) => <Heading {...props} />;
 
 /** "RESOLUTION RULE" */
 export const Overline = (props: HeadingProps) => <Heading {...props} isOverline />;
+
+const styles = StyleSheet.create({ aside: { flexShrink: 1 } });

@@ -14,16 +14,13 @@ import { strings } from '../../strings';
 import { Callout } from '../../ui/Callout';
 import { Screen } from '../../ui/Screen';
 import { PriceHistory } from '../priceHistory/PriceHistory';
-import { CitationsField } from './citations/CitationsField';
 import { DraftBanner } from './DraftBanner';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { getEditorPhase } from './editorPhase';
 import { EditorUnavailable } from './EditorUnavailable';
-import { ConvictionField, WeightField } from './fields/ChoiceFields';
-import { ClippingsField } from './fields/ClippingsField';
-import { HorizonField } from './fields/HorizonField';
-import { CounterpointField, ThesisField } from './fields/ProseFields';
+import { AttachmentFields, ForecastFields } from './fields/fieldGroups';
+import { ThesisField } from './fields/ProseFields';
 import { createFormScroller, FormScrollView, ScrollTarget } from './form/scrolling';
 import { useEditorActions } from './form/useEditorActions';
 import { useEntryForm } from './form/useEntryForm';
@@ -36,7 +33,6 @@ import { LateChanges } from './LateChanges';
 import { LeaveGuard } from './LeaveGuard';
 import { ReadingCard } from './reading/ReadingCard';
 import { SubjectHeading } from './SubjectHeading';
-import { TagsField } from './tags/TagsField';
 
 interface EditorProps {
   subject: Subject;
@@ -63,15 +59,20 @@ export function Editor({ subject, dossier, market, onDraftDiscarded }: EditorPro
 
   if (phase === 'draftOnly' && !writer.hasUnsavedChanges()) return <EditorUnavailable market={market} />;
 
+  const banners = (
+    <>
+      {phase !== 'locked' && !dossier?.unlisted && <FreshnessBanner of={market} />}
+      {restoredDraft && <DraftBanner draft={restoredDraft} writer={writer} onDiscarded={onDraftDiscarded} />}
+    </>
+  );
+
   return (
     <FormProvider {...form}>
       <Screen>
         <LeaveGuard writer={writer} />
         <EditorHeader questionId={subject.id} dossier={dossier} onDeleted={actions.discardChanges} />
-        {phase !== 'locked' && !dossier?.unlisted && <FreshnessBanner of={market} />}
-        {restoredDraft && <DraftBanner draft={restoredDraft} writer={writer} onDiscarded={onDraftDiscarded} />}
 
-        <FormScrollView scroller={scroller}>
+        <FormScrollView scroller={scroller} banners={banners}>
           <SubjectHeading subject={subject} dossier={dossier} question={question} />
           {phase === 'draftOnly' && <Callout icon={Lock} {...strings.editor.news.draftOnly} />}
           {phase === 'closed' && <Callout icon={Clock} {...strings.editor.news.closed} />}
@@ -89,18 +90,12 @@ export function Editor({ subject, dossier, market, onDraftDiscarded }: EditorPro
           ) : (
             <>
               <ReadingCard subject={subject} savedRevision={dossier && latestRevision(dossier)} question={question} />
-              <ConvictionField />
-              <WeightField />
-              <HorizonField />
-              <ThesisField />
-              <CounterpointField />
+              <ForecastFields />
               {dossier && <Readings dossier={dossier} />}
             </>
           )}
 
-          <CitationsField />
-          <TagsField />
-          <ClippingsField writer={writer} />
+          <AttachmentFields writer={writer} />
           <ScrollTarget name="rule">
             <Rules original={subject.rulesText} changed={dossier?.changedRulesText ?? null} />
           </ScrollTarget>

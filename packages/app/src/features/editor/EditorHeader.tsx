@@ -1,6 +1,6 @@
 import type { Dossier } from '@foreword/domain/dossier';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -14,6 +14,9 @@ import { PageHeader } from '../../ui/headers';
 import { choose } from '../../ui/sheets/choose';
 import { IconNote } from './IconNote';
 
+/** With larger text the privacy note would leave no room for the title. */
+const MAX_NOTE_FONT_SCALE = 1.3;
+
 const OPEN_QUESTION = { label: strings.dossiers.openQuestion, icon: BookOpen };
 const DELETE = { label: strings.dossiers.delete, icon: Trash, isDestructive: true };
 
@@ -26,7 +29,8 @@ interface EditorHeaderProps {
 export function EditorHeader({ questionId, dossier, onDeleted }: EditorHeaderProps) {
   const navigation = useNavigation();
   const deleteDossier = useDeleteDossier();
-  const isBeingWritten = !dossier?.counterpointLockedAt;
+  const { fontScale } = useWindowDimensions();
+  const isUnlocked = !dossier?.counterpointLockedAt;
 
   async function showMenu() {
     const options = dossier ? [OPEN_QUESTION, DELETE] : [OPEN_QUESTION];
@@ -36,8 +40,8 @@ export function EditorHeader({ questionId, dossier, onDeleted }: EditorHeaderPro
   }
 
   return (
-    <PageHeader title={strings.editor.title} onClose={isBeingWritten ? () => navigation.goBack() : undefined}>
-      {isBeingWritten && (
+    <PageHeader title={strings.editor.title} onClose={isUnlocked ? () => navigation.goBack() : undefined}>
+      {isUnlocked && fontScale <= MAX_NOTE_FONT_SCALE && (
         <View style={styles.note}>
           <IconNote icon={ShieldCheck} text={strings.dossiers.private} />
         </View>

@@ -28,7 +28,7 @@ export function HorizonField() {
   }
 
   return (
-    <FieldSection name="horizon" title={words.title}>
+    <FieldSection name="horizon" title={words.title} hint={words.hint}>
       <Touchable
         aria-label={words.named(dates.fullDate(value))}
         onPress={() => void pickHorizon()}

@@ -1,5 +1,5 @@
 import type { Entry } from '@foreword/domain/dossier';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import type { ScrollViewInstance, ViewInstance } from 'react-native';
 
@@ -54,8 +54,15 @@ export type FormScroller = ReturnType<typeof createFormScroller>;
 /** Undefined for a field in a sheet, such as a caption. */
 const ScrollerContext = createContext<FormScroller | undefined>(undefined);
 
+interface FormScrollViewProps {
+  scroller: FormScroller;
+  /** Full width, above `children`. They scroll away, because a small phone has little room above its keyboard. */
+  banners: ReactNode;
+  children: ReactNode;
+}
+
 /** The editor's scrolling content. Keeps the caret above the keyboard. */
-export function FormScrollView({ scroller, children }: PropsWithChildren<{ scroller: FormScroller }>) {
+export function FormScrollView({ scroller, banners, children }: FormScrollViewProps) {
   const { AwareScrollView } = useServices().keyboard;
   return (
     <AwareScrollView
@@ -64,8 +71,11 @@ export function FormScrollView({ scroller, children }: PropsWithChildren<{ scrol
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
     >
-      <View ref={(view) => scroller.setContentView(view)} collapsable={false} style={styles.content}>
-        <ScrollerContext value={scroller}>{children}</ScrollerContext>
+      <View ref={(view) => scroller.setContentView(view)} collapsable={false}>
+        {banners}
+        <View style={styles.fields}>
+          <ScrollerContext value={scroller}>{children}</ScrollerContext>
+        </View>
       </View>
     </AwareScrollView>
   );
@@ -78,5 +88,5 @@ export function ScrollTarget({ name, children }: PropsWithChildren<{ name: Targe
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  fields: { gap: space.lg, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

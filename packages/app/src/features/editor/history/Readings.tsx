@@ -1,12 +1,13 @@
 import type { Dossier } from '@foreword/domain/dossier';
 import type { LogEntry } from './readingLog';
 
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { compact } from 'es-toolkit';
 
 import { comparablePrice } from '@foreword/domain/dossier';
 import { ReadingTrack } from '../../../dossiers/ReadingTrack';
 import { formatPrice } from '../../../format/numbers';
+import { dotted } from '../../../format/question';
 import { useServices } from '../../../services/context';
 import { strings } from '../../../strings';
 import { size, space, themedStyles } from '../../../theme';
@@ -20,90 +21,76 @@ import { Touchable } from '../../../ui/Touchable';
 import { readingLog } from './readingLog';
 import { RevisionText } from './RevisionText';
 
-const SHOWN_AT_FIRST = 5;
-/** Least widths, which keep the tracks in line from row to row. */
-const COLUMNS = { day: 46, reading: 26, track: 48, market: 60, mark: 42 };
+const INITIAL_ROW_COUNT = 5;
+const PAGE_SIZE = 20;
+/** These keep the tracks aligned from row to row. */
+const MIN_COLUMN_WIDTHS = { reading: 30, market: 64 };
 
-const words = strings.editor.revisions;
+const labels = strings.editor.revisions;
 
-/** How the reading has moved against the market, newest first. A row opens the whole forecast as it then stood. */
-export function Readings({ dossier }: { dossier: Dossier }) {
-  const [showsAll, setShowsAll] = useState(false);
+/** How the reading has moved against the market, newest first. A row opens that revision in full. */
+export const Readings = memo(function Readings({ dossier }: { dossier: Dossier }) {
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const log = readingLog(dossier);
-  const shown = showsAll ? log : log.slice(0, SHOWN_AT_FIRST);
   return (
-    <Column role="group" aria-label={words.title}>
-      <Overline title={words.title} />
-      {shown.map((entry, index) => (
+    <Column role="group" aria-label={labels.title}>
+      <Overline title={labels.title} />
+      {log.slice(0, rowCount).map((entry, index) => (
         <ReadingRow key={log.length - index} {...entry} />
       ))}
-      {shown.length < log.length && <TextButton label={words.showAll(log.length)} onPress={() => setShowsAll(true)} />}
+      {rowCount < log.length && (
+        <TextButton label={labels.showEarlier} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+      )}
     </Column>
   );
-}
+});
 
 function ReadingRow({ revision, mark, note, isAfterClose }: LogEntry) {
   const styles = useStyles();
   const { dates } = useServices();
-
-  const { savedAt, reading } = revision;
-  const priceLabel = words.market(formatPrice(revision.market?.price ?? null));
-  const markLabel = mark && words[mark];
-  const accessibilityLabel = compact([
-    dates.dayAndTime(savedAt),
-    strings.editor.forecast.reading(reading),
-    priceLabel,
-    markLabel,
-    note,
-  ]).join(', ');
+  const timeLabel = dates.dayAndTime(revision.savedAt);
+  const readingLabel = strings.editor.forecast.reading(revision.reading);
+  const priceLabel = labels.market(formatPrice(revision.market?.price ?? null));
+  const markLabel = mark && labels[mark];
 
   const showRevision = () =>
     present(() => (
-      <Sheet title={words.savedAt(dates.dayAndTime(savedAt))}>
-        {isAfterClose && <Text tone="secondary">{words.afterCloseBody}</Text>}
+      <Sheet title={labels.savedAt(timeLabel)}>
+        {isAfterClose && <Text tone="secondary">{labels.afterCloseBody}</Text>}
         <RevisionText revision={revision} />
       </Sheet>
     ));
 
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => void showRevision()} style={styles.row}>
-      <Row wrap>
-        <Text variant="detail" tone="secondary" style={styles.day}>
-          {dates.daysAhead(savedAt) === 0 ? dates.time(savedAt) : dates.day(savedAt)}
-        </Text>
+    <Touchable
+      aria-label={compact([timeLabel, readingLabel, priceLabel, markLabel, note]).join(', ')}
+      onPress={() => void showRevision()}
+      style={styles.row}
+    >
+      <Row>
         <Text variant="heading" tone={isAfterClose ? 'muted' : 'you'} style={styles.reading}>
-          {reading}
+          {revision.reading}
         </Text>
-        <Row style={styles.track}>
-          <ReadingTrack reading={reading} market={comparablePrice(revision)} />
-        </Row>
-        <Text variant="caption" tone="muted" style={styles.market}>
+        <ReadingTrack reading={revision.reading} market={comparablePrice(revision)} />
+        <Text variant="caption" tone="secondary" align="right" style={styles.market}>
           {priceLabel}
         </Text>
-        <Text variant="caption" tone={mark === 'scored' ? 'text' : 'muted'} align="right" style={styles.mark}>
+      </Row>
+      <Row style={styles.details}>
+        <Text variant="caption" tone="muted" fill>
+          {dotted(timeLabel, note)}
+        </Text>
+        <Text variant="caption" tone={mark === 'scored' ? 'text' : 'muted'}>
           {markLabel}
         </Text>
       </Row>
-      {note !== '' && (
-        <Text variant="caption" tone="muted">
-          {note}
-        </Text>
-      )}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  row: {
-    minHeight: size.touch,
-    justifyContent: 'center',
-    paddingVertical: space.sm,
-    borderBottomWidth: size.hairline,
-    borderBottomColor: colours.grid,
-  },
-  day: { minWidth: COLUMNS.day },
-  reading: { minWidth: COLUMNS.reading },
-  track: { flexGrow: 1, flexBasis: COLUMNS.track },
-  market: { minWidth: COLUMNS.market },
-  mark: { minWidth: COLUMNS.mark },
+  row: { paddingVertical: space.sm, borderBottomWidth: size.hairline, borderBottomColor: colours.grid },
+  reading: { minWidth: MIN_COLUMN_WIDTHS.reading },
+  market: { minWidth: MIN_COLUMN_WIDTHS.market },
+  details: { alignItems: 'flex-start' },
 }));

@@ -7,8 +7,9 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { strings } from '../../../strings';
-import { size, space, themedStyles, typeScale, useColours } from '../../../theme';
+import { size, space, themedStyles, typeScale } from '../../../theme';
 import { IconButton } from '../../../ui/Button';
+import { useInputColours } from '../../../ui/fields';
 import { Row, useSurfaces } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 
@@ -29,7 +30,7 @@ interface ReadingStepperProps {
 export function ReadingStepper({ text, isInvalid, onChangeText, onStep, ref }: ReadingStepperProps) {
   const styles = useStyles();
   const { control } = useSurfaces();
-  const colours = useColours();
+  const inputColours = useInputColours();
   const [isFocused, setFocused] = useState(false);
   return (
     <Row>
@@ -49,7 +50,7 @@ export function ReadingStepper({ text, isInvalid, onChangeText, onStep, ref }: R
           inputMode="numeric"
           enterKeyHint="done"
           selectTextOnFocus
-          cursorColor={colours.you}
+          {...inputColours}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[StyleSheet.absoluteFill, styles.input]}
         />
