@@ -28,6 +28,7 @@ const buildReleaseBundle = (platform, bundlePath, serverUrl) =>
       '--minify=false',
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
+      `--assets-dest=${bundlePath}.assets`,
       `--sourcemap-output=${bundlePath}.map`,
     ],
     { FOREWORD_SERVER_URL: serverUrl },

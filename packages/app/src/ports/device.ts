@@ -40,7 +40,7 @@ export interface WebPageProps {
 }
 
 export interface InAppBrowser {
-  /** Fills its parent. Loads only http and https, keeps no cookies and gets no permissions. */
+  /** Fills its parent. Loads only http and https, starts with no cookies and gets no permissions. */
   Page: ComponentType<WebPageProps>;
 }
 
