@@ -5,7 +5,7 @@ import { writeDossier } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { setPanelSwitch } from './support/panel';
 import { openQuestion } from './support/question';
-import { tap } from './support/steps';
+import { createTouchDispatcher, tap } from './support/steps';
 
 const id = QUESTIONS.fedCut;
 const FED_TITLE = /Fed decision in March\?/;
@@ -121,8 +121,7 @@ test.describe('on a touch screen', () => {
 
   async function dragFromChartCentre(page, { deltaX = 0, deltaY = 0 }) {
     const { x, y } = await getChartCentre(page);
-    const session = await page.context().newCDPSession(page);
-    const dispatchTouch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const dispatchTouch = await createTouchDispatcher(page);
     // Sent as one batch, so that a slow machine cannot turn the drag into a long press.
     await Promise.all([
       dispatchTouch('touchStart', { x, y }),

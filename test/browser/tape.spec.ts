@@ -1,7 +1,7 @@
-import { DAY } from '@foreword/domain/time';
+import { DAY, toInstant } from '@foreword/domain/time';
 import { QUESTIONS } from '../../dev/market/samples';
 import { expect, test } from './support/fixtures';
-import { selectOption } from './support/market';
+import { selectOption, transformAnswers } from './support/market';
 import { setPanelSwitch } from './support/panel';
 import { openQuestion } from './support/question';
 import { returnToForeground, tap } from './support/steps';
@@ -27,6 +27,12 @@ async function scrollList(page, deltaY) {
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, deltaY);
 }
+
+const scrollToEnd = (page) =>
+  expect(async () => {
+    await scrollList(page, 100_000);
+    expect(await page.getByText(/ trades since midnight$/).count()).toBe(1);
+  }).toPass({ intervals: [50] });
 
 test('acceptance check 5: the No filter shows only No-side trades', async ({ page, standIn }) => {
   await setTrades(standIn, { count: 10 });
@@ -72,18 +78,38 @@ test.describe('in Kolkata', () => {
   });
 });
 
+test('a response that spans midnight shows only the trades since then', async ({ page, standIn }) => {
+  await setTrades(standIn, { count: 4 });
+  await transformAnswers(page, '**/trades*', ({ items, ...rest }) => {
+    const yesterdayTrade = { ...items[0], id: 'yesterday', createdAt: toInstant(Date.now() - 1.5 * DAY) };
+    return { ...rest, items: [...items, yesterdayTrade], nextCursor: 'older' };
+  });
+  await openTape(page);
+
+  await expect(page.getByText('4 trades since midnight')).toBeVisible();
+});
+
 test('paging has no repeats or gaps while new trades arrive', async ({ page, standIn }) => {
   await setTrades(standIn, { count: 250 });
   await openTape(page);
   await expect(getRows(page).first()).toBeVisible();
   await standIn.command({ type: 'addTrades', id, count: 37 });
 
-  await expect(async () => {
-    await scrollList(page, 100_000);
-    expect(await page.getByText(/ trades since midnight$/).count()).toBe(1);
-  }).toPass();
+  await scrollToEnd(page);
 
   await expect(page.getByText('250 trades since midnight')).toBeAttached();
+});
+
+test('a tape that was scrolled a long way reopens on the newest trades', async ({ page, standIn }) => {
+  await setTrades(standIn, { count: 550, side: 'yes' });
+  await openTape(page);
+  await scrollToEnd(page);
+  await tap(page, 'Back');
+  await standIn.command({ type: 'addTrades', id, count: 1, side: 'no' });
+
+  await tap(page, /^Tape/);
+
+  await expect(getRows(page, 'No')).toBeInViewport();
 });
 
 test('a refresh at the top shows the new trades', async ({ page, standIn }) => {

@@ -12,7 +12,7 @@ export function UpdatedTime({ of: { fetchedAt, trouble, isDelayed } }: { of: Mar
   if (!fetchedAt || trouble || isDelayed) return null;
   const isToday = dates.daysAhead(fetchedAt) === 0;
   return (
-    <Text variant="caption" tone="muted" align="right" style={styles.time}>
+    <Text variant="caption" tone="muted" align="right" maxFontSizeMultiplier={1.2} style={styles.time}>
       {strings.question.updated(isToday ? dates.timeWithSeconds(fetchedAt) : dates.dayAndTime(fetchedAt))}
     </Text>
   );
