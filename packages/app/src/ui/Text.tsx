@@ -1,4 +1,5 @@
-import type { TextProps as NativeTextProps } from 'react-native';
+import type { Ref } from 'react';
+import type { TextProps as NativeTextProps, TextInstance } from 'react-native';
 import type { Colour, TypeVariant } from '../theme';
 
 import { Text as NativeText, StyleSheet } from 'react-native';
@@ -14,6 +15,7 @@ export interface TextProps extends NativeTextProps {
   fill?: boolean;
   /** For titles: Inter's tabular figures, the default, also widen every hyphen. */
   proportional?: boolean;
+  ref?: Ref<TextInstance>;
 }
 
 export function Text({ variant = 'body', tone = 'text', align, fill, proportional, style, ...props }: TextProps) {

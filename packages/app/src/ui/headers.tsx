@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import type { TextProps } from './Text';
 
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
@@ -33,12 +34,13 @@ export function TabHeader({ title, subtitle, children }: PropsWithChildren<{ tit
 
 interface PageHeaderProps {
   title: string;
+  titleProps?: Pick<TextProps, 'ref' | 'onLayout'>;
   /** Shows a cross that calls this, in place of the Back arrow. */
   onClose?: () => void;
 }
 
 /** The top of any other page. Children stand at the right. */
-export function PageHeader({ title, onClose, children }: PropsWithChildren<PageHeaderProps>) {
+export function PageHeader({ title, titleProps, onClose, children }: PropsWithChildren<PageHeaderProps>) {
   const navigation = useNavigation();
   return (
     <Row gap="none" style={styles.page}>
@@ -47,7 +49,7 @@ export function PageHeader({ title, onClose, children }: PropsWithChildren<PageH
       ) : (
         <IconButton icon={ChevronLeft} tone="text" label={strings.common.back} onPress={() => navigation.goBack()} />
       )}
-      <Text role="heading" variant="heading" numberOfLines={1} fill style={styles.title}>
+      <Text role="heading" variant="heading" numberOfLines={1} fill style={styles.title} {...titleProps}>
         {title}
       </Text>
       {children}

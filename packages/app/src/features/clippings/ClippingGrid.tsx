@@ -81,7 +81,10 @@ export function ClippingGrid({ clippings, onView, saveDraft, onAdd }: ClippingGr
               onPress={() => onView(index)}
               style={[styles.tile, styles.thumbnail, square]}
             >
-              <ClippingImage clippingId={id} size="thumbnail" label={label} style={StyleSheet.absoluteFill} />
+              {/* TalkBack would otherwise stop on the button and again on its image. */}
+              <View aria-hidden style={StyleSheet.absoluteFill}>
+                <ClippingImage clippingId={id} size="thumbnail" label={label} style={StyleSheet.absoluteFill} />
+              </View>
             </Touchable>
           );
         })}

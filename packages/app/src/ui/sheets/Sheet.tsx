@@ -15,6 +15,7 @@ import { Column, Row } from '../layout';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { DismissContext } from './SheetHost';
+import { useInitialFocus } from './useInitialFocus';
 
 const RISE = 64;
 
@@ -41,6 +42,7 @@ export function Sheet({ title, actions, children }: PropsWithChildren<SheetProps
   const { AvoidingView } = useServices().keyboard;
   const { top, bottom } = useSafeAreaInsets();
   const { fade, rise } = useEntrance();
+  const titleProps = useInitialFocus();
   return (
     <AvoidingView style={styles.stage}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
@@ -54,7 +56,7 @@ export function Sheet({ title, actions, children }: PropsWithChildren<SheetProps
         style={[styles.panel, { marginTop: top + space.xl, paddingBottom: Math.max(bottom, space.lg) }, rise]}
       >
         <Row style={styles.header}>
-          <Text role="heading" variant="cardTitle" fill>
+          <Text role="heading" variant="cardTitle" fill {...titleProps}>
             {title}
           </Text>
           <IconButton icon={X} label={strings.common.close} onPress={dismiss} />
@@ -80,6 +82,7 @@ export function Sheet({ title, actions, children }: PropsWithChildren<SheetProps
 export function Cover({ title, aside, children }: PropsWithChildren<{ title: string; aside?: ReactNode }>) {
   const dismiss = use(DismissContext);
   const { fade } = useEntrance();
+  const titleProps = useInitialFocus();
   return (
     <Animated.View
       role="dialog"
@@ -89,7 +92,7 @@ export function Cover({ title, aside, children }: PropsWithChildren<{ title: str
       style={[StyleSheet.absoluteFill, fade]}
     >
       <Screen>
-        <PageHeader title={title} onClose={dismiss}>
+        <PageHeader title={title} titleProps={titleProps} onClose={dismiss}>
           {aside}
         </PageHeader>
         {children}
