@@ -1,10 +1,12 @@
 import type { Entry } from '@foreword/domain/dossier';
 
+import { StyleSheet } from 'react-native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useServices } from '../../services/context';
 import { strings } from '../../strings';
+import { space } from '../../theme';
 import { Callout } from '../../ui/Callout';
 import { confirm } from '../../ui/sheets/confirm';
 import { Text } from '../../ui/Text';
@@ -30,9 +32,11 @@ export function LateChanges({ saved }: { saved: Entry }) {
       body={words.body}
       action={{ label: words.leaveOut.action, onPress: () => void leaveOut() }}
     >
-      <Text variant="prose" selectable>
+      <Text variant="prose" selectable style={styles.changes}>
         {changes}
       </Text>
     </Callout>
   );
 }
+
+const styles = StyleSheet.create({ changes: { marginTop: space.xs } });

@@ -41,7 +41,7 @@ export function SubjectHeading({ subject, dossier, question }: SubjectHeadingPro
         {subject.title}
       </Text>
       {subtitle !== '' && (
-        <Text variant="detail" tone="secondary">
+        <Text variant="detail" tone="secondary" proportional>
           {subtitle}
         </Text>
       )}

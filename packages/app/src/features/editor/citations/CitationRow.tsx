@@ -46,14 +46,16 @@ export function CitationRow({ citation: { title, url, note }, onEdit, onRemove }
       <Touchable onPress={open ?? onEdit} style={styles.summary}>
         <Icon glyph={open ? Link : Quote} tone="muted" />
         <Column fill>
-          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="bodyStrong" proportional>
+            {title}
+          </Text>
           {url !== null && (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" proportional>
               {getHostName(url)}
             </Text>
           )}
           {note !== '' && (
-            <Text variant="detail" tone="secondary" numberOfLines={NOTE_LINES} style={styles.note}>
+            <Text variant="detail" tone="secondary" proportional numberOfLines={NOTE_LINES} style={styles.note}>
               {note}
             </Text>
           )}

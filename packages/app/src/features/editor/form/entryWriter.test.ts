@@ -90,6 +90,14 @@ it('does not count a blank citation as a change', async () => {
   expect(writer.hasUnsavedChanges()).toBe(false);
 });
 
+it('does not rewrite a dossier that has no changes', async () => {
+  const { store, writer } = await openEditor();
+  const savedDossier = await store.save(question, baseEntry, question);
+
+  expect(await writer.saveDossier(question)).toBe(true);
+  expect(store.get(question.id)).toBe(savedDossier);
+});
+
 describe('a failed save', () => {
   it('leaves the editor unfinished, with the cause', async () => {
     const { phone, writer } = await openEditor();

@@ -31,8 +31,8 @@ export function createEntryWriter(dossiers: DossierStore, options: EntryWriterOp
   /** The entry that the reader saved, discarded or kept as a draft. */
   let finalEntry: Entry | undefined;
 
-  const differs = (entry: Entry, other: Entry) => !isEqual(removeBlankCitations(entry), removeBlankCitations(other));
-  const hasUnsavedChanges = () => differs(getEntry(), finalEntry ?? baseEntry);
+  const hasUnsavedChanges = () =>
+    !isEqual(removeBlankCitations(getEntry()), removeBlankCitations(finalEntry ?? baseEntry));
 
   /** Reads the entry only once the mutex is held, so that a queued write cannot undo an earlier one. */
   async function runExclusively(write: (entry: Entry) => Promise<unknown>) {
@@ -73,6 +73,13 @@ export function createEntryWriter(dossiers: DossierStore, options: EntryWriterOp
     });
   }
 
+  const saveDossier = (question: Question | undefined) =>
+    finishEditing(async (entry) => {
+      // Storing an unchanged dossier would only move its `updatedAt`, and with it the order of the list.
+      const isAlreadyStored = dossiers.get(subject.id) !== undefined && !hasUnsavedChanges();
+      await (isAlreadyStored ? dossiers.discardDraft(subject.id) : dossiers.save(subject, entry, question));
+    });
+
   return {
     $errorMessage,
     hasUnsavedChanges,
@@ -80,7 +87,7 @@ export function createEntryWriter(dossiers: DossierStore, options: EntryWriterOp
     syncDraft,
     scheduleDraftSync,
 
-    saveDossier: (question: Question | undefined) => finishEditing((entry) => dossiers.save(subject, entry, question)),
+    saveDossier,
     keepDraft: () => finishEditing((entry) => dossiers.saveDraft(subject, entry)),
     discardChanges: () => finishEditing(() => dossiers.discardDraft(subject.id)),
 

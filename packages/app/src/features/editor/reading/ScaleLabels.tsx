@@ -28,7 +28,7 @@ function EndLabel({ label, sideName, align }: { label: string; sideName: string 
         {label}
       </Text>
       {sideName !== undefined && (
-        <Text variant="captionStrong" tone="secondary" align={align}>
+        <Text variant="captionStrong" tone="secondary" align={align} proportional>
           {sideName}
         </Text>
       )}

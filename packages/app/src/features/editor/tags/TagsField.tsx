@@ -77,11 +77,11 @@ export function TagsField() {
                 autoFocus
               />
             </Column>
-            <CharacterCounter count={characterCount(tidyTagName(text))} limit={LIMITS.tagName} />
             <TextButton tone="you" label={isBlank(text) ? strings.common.done : labels.add} onPress={submitText} />
           </Row>
         )}
         <FieldError message={error} />
+        <CharacterCounter count={characterCount(tidyTagName(text))} limit={LIMITS.tagName} />
         {isInputOpen && (
           <TagSuggestions input={input} onSelect={(name) => updateInput({ chips: [...chips, name], text: '' })} />
         )}
