@@ -115,6 +115,18 @@ test.describe('restore', () => {
     await expect(page.getByRole('dialog', { name: 'Nothing was restored' })).toContainText('This zip is cut short');
   });
 
+  test('stops at Cancel, and leaves no temporary file', async ({ page }) => {
+    const { name, bytes } = await createBackup(record);
+    await seedDossiers(page, { dossiers: [bridge] });
+    await openSettings(page);
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, /^Restore/)]);
+    await tap(page.getByRole('dialog', { name: 'Restoring' }), 'Cancel');
+    await chooser.setFiles({ name, mimeType: 'application/zip', buffer: bytes });
+
+    expect((await exportRecord(page)).dossiers).toHaveLength(1);
+    await expect.poll(() => readFileHashes(page, 'scratch')).toEqual({});
+  });
+
   test('learns at once of a result that came after the backup', async ({ page, standIn }) => {
     const backup = await createBackup({ dossiers: [await buildDossier(standIn, QUESTIONS.fedCut)] });
     await standIn.command({ type: 'settle', id: QUESTIONS.fedCut, result: 'yes' });

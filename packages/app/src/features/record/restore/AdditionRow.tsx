@@ -13,7 +13,7 @@ export function AdditionRow({ dossier }: { dossier: Dossier }) {
   return (
     <Row accessible gap="md" style={useSurfaces().listRow}>
       <Column fill gap="xxs">
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" proportional numberOfLines={2}>
           {question.title}
         </Text>
         <Text variant="caption" tone="muted">

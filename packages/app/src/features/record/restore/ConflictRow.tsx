@@ -87,7 +87,7 @@ function VersionOption({ conflict, side, isSelected, onPress }: VersionOptionPro
           {updatedAt > otherVersion.dossier.updatedAt && <Badge label={words.newer} />}
         </Row>
         {describeVersion(version, otherVersion, conflict.fields, dates).map(({ label, value }) => (
-          <Text key={label} variant="detail" numberOfLines={2}>
+          <Text key={label} variant="detail" proportional numberOfLines={3}>
             <Span tone="muted">{label}: </Span>
             {value}
           </Text>

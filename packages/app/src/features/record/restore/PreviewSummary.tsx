@@ -28,7 +28,7 @@ export function PreviewSummary({ preview }: { preview: RestorePreview }) {
         <Text role="heading" variant="title">
           {words.source(isBackup, dates.fullDate(preview.exportedAt))}
         </Text>
-        <Text variant="detail" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="detail" tone="muted" proportional numberOfLines={1} ellipsizeMode="middle">
           {preview.fileName}
         </Text>
       </Column>

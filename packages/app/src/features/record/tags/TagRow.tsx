@@ -24,7 +24,9 @@ export function TagRow({ usage: { tag, questionIds }, onRemove }: { usage: TagUs
 
   const summary = (
     <>
-      <Text variant="bodyStrong">{tag.name}</Text>
+      <Text variant="bodyStrong" proportional>
+        {tag.name}
+      </Text>
       <Text variant="detail" tone="muted">
         {words.usage(questionIds.length)}
       </Text>
