@@ -66,7 +66,10 @@ export const eventSchema = z.object({
   closeTime: instantSchema.nullable(),
   volume24h: countSchema,
   outcomeCount: countSchema,
-  topOutcomes: z.array(questionSchema).max(3).describe('In ranked order; in a search, matching outcomes first.'),
+  topOutcomes: z
+    .array(questionSchema)
+    .max(3)
+    .describe('The highest-priced if outcomes exclude each other, else the most traded. In a search, matches first.'),
   fetchedAt: instantSchema,
 });
 export type MarketEvent = z.infer<typeof eventSchema>;

@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { compareOutcomes } from '@foreword/domain/market';
 import { MINUTE, toInstant } from '@foreword/domain/time';
 import { unpackEvent } from '../store/catalogue';
-import { compareText, oldestFetch, summarise, toEvent, toQuestion } from '../store/events';
+import { compareText, oldestFetch, rankOutcomes, summarise, toEvent, toQuestion } from '../store/events';
 import { unpack } from '../store/packed';
 import { cursorCodec } from './cursor';
 import { notFound, requireCatalogue } from './refusals';
@@ -40,7 +40,7 @@ export function eventCalls({ store, clock }: Parts, desk: Desk): Pick<Calls, 'ev
       const listings = await share(isKnown).run(client, () => desk.sourceOf(seriesId).settledEvents(seriesId));
       return listings
         .filter(({ outcomes }) => outcomes.length > 0)
-        .map((listing) => toEvent(summarise(listing), listing.outcomes.toSorted(compareOutcomes)));
+        .map((listing) => toEvent(summarise(listing), rankOutcomes(listing)));
     });
 
   const wholeEvent = (eventId: string, client: string) =>

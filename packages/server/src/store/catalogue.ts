@@ -6,8 +6,7 @@ import type { Packed } from './packed';
 
 import { difference, range, unionBy } from 'es-toolkit';
 
-import { compareOutcomes } from '@foreword/domain/market';
-import { summarise, toEvent, TOP_OUTCOMES, toQuestion } from './events';
+import { rankOutcomes, summarise, toEvent, TOP_OUTCOMES, toQuestion } from './events';
 import { buildEventWords, listWords } from './eventWords';
 import { biggestMove } from './lobby';
 import { pack, unpack, unpackOne } from './packed';
@@ -22,7 +21,7 @@ export interface StoredEvent extends EventSummary {
 }
 
 function toStored(listing: Listing, previous: StoredEvent | undefined): StoredEvent {
-  const ranked = listing.outcomes.toSorted(compareOutcomes);
+  const ranked = rankOutcomes(listing);
   // `slotOfQuestion` retains the id strings of `previous`, so reusing them avoids a second copy of each on the heap.
   const previousIds = new Map(previous?.questionIds.map((id) => [id, id]));
   return {

@@ -4,7 +4,7 @@ import type { Listing, Outcome } from '../sources/source';
 
 import { sumBy } from 'es-toolkit';
 
-import { SOURCE_ROLES, splitMarketId } from '@foreword/domain/market';
+import { compareOutcomes, SOURCE_ROLES, splitMarketId } from '@foreword/domain/market';
 
 /** What an event's questions share. */
 export type Heading = Omit<Listing, 'outcomes'>;
@@ -19,6 +19,17 @@ export const compareText = (a: string, b: string) => (a < b ? -1 : Number(a > b)
 
 export const busiestFirst = (a: Pick<Question, 'id' | 'volume24h'>, b: typeof a) =>
   b.volume24h - a.volume24h || compareText(a.id, b.id);
+
+/**
+ * The order in which outcomes represent their event. Where they are not exclusive, the highest-priced are
+ * near-certainties that nobody trades, so volume decides.
+ */
+export function rankOutcomes({ exclusive, outcomes }: Listing): Outcome[] {
+  if (exclusive) return outcomes.toSorted(compareOutcomes);
+  return outcomes.toSorted(
+    (a, b) => Number(isOpen(b)) - Number(isOpen(a)) || b.volume24h - a.volume24h || compareOutcomes(a, b),
+  );
+}
 
 /** A group of records is as old as its oldest member. */
 export const oldestFetch = (records: { fetchedAt: Instant }[], ifEmpty: Instant): Instant =>

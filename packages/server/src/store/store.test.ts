@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { SECOND, toInstant } from '@foreword/domain/time';
 import { aListing, anOutcome, aSettledOutcome, NOW } from '../../../../test/server/listings';
+import { unpackEvent } from './catalogue';
 import { Store } from './store';
 
 const newStore = () => new Store({ now: () => NOW });
@@ -50,6 +51,24 @@ describe('the store', () => {
 
     expect(store.question('kalshi:Ant').status).toBe('settled');
   });
+
+  it.each([
+    { exclusive: true, expectedLabels: ['Ant', 'Bee'] },
+    { exclusive: false, expectedLabels: ['Bee', 'Ant'] },
+  ])(
+    'orders top outcomes by price if exclusive, else by volume (exclusive: $exclusive)',
+    ({ exclusive, expectedLabels }) => {
+      const store = newStore();
+      const outcomes = [
+        anOutcome('Ant', { yesPrice: 99, volume24h: 10 }),
+        anOutcome('Bee', { yesPrice: 1, volume24h: 5000 }),
+      ];
+      store.add(aListing('A', outcomes, { exclusive }));
+      const { topOutcomes } = unpackEvent(store.catalogue.event('kalshi:A'));
+
+      expect(topOutcomes.map(({ outcomeLabel }) => outcomeLabel)).toEqual(expectedLabels);
+    },
+  );
 
   it('lists series with open events first, then dormant ones, without their retired twins', () => {
     const store = newStore();
