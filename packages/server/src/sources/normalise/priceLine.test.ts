@@ -38,3 +38,8 @@ test('a dense history is thinned, and keeps its first and last points', () => {
   const line = lineOf(closed, ...range(1441).map((minute) => [(minute * MINUTE) / HOUR, minute % 100]));
   expect([line.length, line[0], line.at(-1)]).toEqual([241, [0, 0], [24, 40]]);
 });
+
+test('a history that starts late in the span is not thinned to the steps of the whole span', () => {
+  const lastHour = range(60).map((minute) => [23 + minute / 60, minute]);
+  expect(lineOf(closed, ...lastHour)).toHaveLength(60);
+});

@@ -1,7 +1,7 @@
 import type { PricePoint } from '@foreword/domain/market';
 import type { ConfirmedQuestion, Span } from '../source';
 
-import { sortBy } from 'es-toolkit';
+import { clamp, sortBy } from 'es-toolkit';
 
 import { toInstant } from '@foreword/domain/time';
 
@@ -22,8 +22,10 @@ export function toPriceLine(question: ConfirmedQuestion, quotes: Quote[], { from
     known.push({ time: confirmedAt, price: question.yesPrice });
   }
 
-  const step = (to - from) / STEPS;
-  const lastOfEachStep = new Map(known.map((quote) => [Math.max(0, Math.ceil((quote.time - from) / step)), quote]));
+  // A question younger than the span gets all the steps for its own lifetime.
+  const start = clamp(known[0]?.time ?? from, from, to - 1);
+  const step = (to - start) / STEPS;
+  const lastOfEachStep = new Map(known.map((quote) => [Math.max(0, Math.ceil((quote.time - start) / step)), quote]));
   return [...lastOfEachStep.values()].map(({ time, price }) => ({
     questionId: question.id,
     at: toInstant(Math.max(time, from)),
