@@ -26,6 +26,7 @@ describe('readSettings', () => {
     ['PORT', '65536'],
     ['RATE_LIMIT', '0'],
     ['TRUSTED_PROXIES', 'true'],
+    ['TRUSTED_PROXIES', '0.0.0.0/0'],
     ['POLYMARKET_CLOB_URL', 'clob.example.org'],
   ])('names %s when it is %s', (name, value) => {
     expect(() => readSettings({ SOURCES: 'kalshi', [name]: value })).toThrow(new RegExp(`^${name} must `));

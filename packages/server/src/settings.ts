@@ -18,9 +18,13 @@ const sourceUrl = (live: string) =>
     .transform((url) => url.replace(/\/+$/, ''))
     .default(live);
 
-const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
-  error: 'must list IP addresses or ranges, such as 10.0.0.5,10.1.0.0/16',
-});
+const proxySchema = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+    error: 'must list IP addresses or ranges, such as 10.0.0.5,10.1.0.0/16',
+  })
+  .refine((range) => !range.endsWith('/0'), {
+    error: 'must not have a /0 range, which would let any client forge its address',
+  });
 
 const settingsSchema = z
   .object({
@@ -34,7 +38,9 @@ const settingsSchema = z
     RATE_LIMIT: wholeNumber(1, 1_000_000_000).default(600),
     TRUSTED_PROXIES: z.string().transform(splitList).pipe(z.array(proxySchema)).default([]),
     LOG_LEVEL: z
-      .enum(['info', 'warn', 'error', 'silent'], { error: 'must be info, warn, error or silent' })
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['info', 'warn', 'error', 'silent'], { error: 'must be info, warn, error or silent' }))
       .default('info'),
     KALSHI_URL: sourceUrl('https://external-api.kalshi.com/trade-api/v2'),
     POLYMARKET_GAMMA_URL: sourceUrl('https://gamma-api.polymarket.com'),
