@@ -16,7 +16,7 @@ import { cursorCodec } from './cursor';
 import { RankedPages } from './rankedPages';
 import { requireCatalogue } from './refusals';
 
-const PAGE_SIZE = { series: 100, search: 20, vault: 50 };
+const PAGE_SIZE = { series: 100, search: 10, vault: 50 };
 
 const vaultCursors = cursorCodec(z.object({ settledAt: instantSchema, eventId: z.string(), id: z.string() }));
 

@@ -11,6 +11,8 @@ import { errorHandler, refuse } from './errors';
 import { addOperatorRoutes } from './operatorRoutes';
 
 const CLIENTS_COUNTED = 50_000;
+/** Node accepts one connection per event loop turn, so during a crawl a burst overflows the default backlog of 511. */
+const LISTEN_BACKLOG = 4096;
 
 /** Node closes only the connections that are idle at that moment, and would wait out the others' keep-alive. */
 async function drain(app: FastifyInstance, limit: number) {
@@ -49,6 +51,6 @@ export async function listen(parts: Parts) {
   const { forgetAnswers } = addApiRoutes(app, parts);
   addOperatorRoutes(app, parts);
 
-  const url = await app.listen({ host: settings.host, port: settings.port });
+  const url = await app.listen({ host: settings.host, port: settings.port, backlog: LISTEN_BACKLOG });
   return { url, forgetAnswers, close: () => drain(app, parts.pace.deadline + SECOND) };
 }
