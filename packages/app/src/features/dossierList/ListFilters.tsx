@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 
 import { strings } from '../../strings';
-import { TextButton } from '../../ui/Button';
 import { ChipRail, ChoiceChips, MenuChip } from '../../ui/Chips';
 import { SearchField } from '../../ui/fields';
 import { Column } from '../../ui/layout';
-import { choose } from '../../ui/sheets/choose';
+import { MenuButton } from '../../ui/MenuButton';
 
 export interface Filters {
   search: string;
@@ -34,12 +33,6 @@ export function ListFilters({ filters, tags, onChange }: ListFiltersProps) {
     ...tags.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
-  async function chooseOrder() {
-    const selected = ORDERS.find(({ value }) => value === filters.order);
-    const choice = await choose({ title: words.sortBy, options: ORDERS, selected });
-    if (choice) onChange({ order: choice.value });
-  }
-
   return (
     <Column gap="xs">
       <Column inset>
@@ -60,11 +53,16 @@ export function ListFilters({ filters, tags, onChange }: ListFiltersProps) {
             onChange={(tagId) => onChange({ tagId })}
           />
         )}
-        <TextButton
+        <MenuButton
           icon={ArrowDownUp}
           label={words.orders[filters.order]}
           aria-label={words.sortedBy(words.orders[filters.order])}
-          onPress={() => void chooseOrder()}
+          menu={{
+            label: words.sortBy,
+            options: ORDERS,
+            value: filters.order,
+            onChange: (order) => onChange({ order }),
+          }}
           style={styles.order}
         />
       </ChipRail>

@@ -6,9 +6,8 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 
 import { CATEGORIES } from '@foreword/domain/market';
 import { strings } from '../../strings';
-import { TextButton } from '../../ui/Button';
 import { ChipRail, MenuChip } from '../../ui/Chips';
-import { choose } from '../../ui/sheets/choose';
+import { MenuButton } from '../../ui/MenuButton';
 
 const words = strings.reckoning.filters;
 
@@ -34,12 +33,6 @@ export function FilterBar({ filters, tags, onChange }: FilterBarProps) {
     ...tags.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
-  async function chooseReadings() {
-    const selected = READINGS_OPTIONS.find(({ value }) => value === filters.readings);
-    const choice = await choose({ title: words.readings, options: READINGS_OPTIONS, selected });
-    if (choice) onChange({ readings: choice.value });
-  }
-
   return (
     <ChipRail>
       <MenuChip
@@ -62,12 +55,17 @@ export function FilterBar({ filters, tags, onChange }: FilterBarProps) {
         value={filters.category}
         onChange={(category) => onChange({ category })}
       />
-      <TextButton
+      <MenuButton
         icon={ArrowLeftRight}
         label={words.shortReadings[filters.readings]}
         aria-label={words.readingOptions[filters.readings]}
         tone={filters.readings === 'first' ? 'you' : 'secondary'}
-        onPress={() => void chooseReadings()}
+        menu={{
+          label: words.readings,
+          options: READINGS_OPTIONS,
+          value: filters.readings,
+          onChange: (readings) => onChange({ readings }),
+        }}
         style={styles.readings}
       />
     </ChipRail>

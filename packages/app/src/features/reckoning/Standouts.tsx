@@ -47,7 +47,7 @@ function StandoutCard({ score }: { score: Score }) {
         <Text variant="cardTitle" numberOfLines={3}>
           {question.title}
         </Text>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" proportional>
           {dotted(outcomeName(question), strings.common.weight[revision.weight], dates.day(settledAt))}
         </Text>
       </Column>
