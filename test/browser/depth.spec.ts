@@ -6,7 +6,7 @@ import { seedDossiers } from '../../dev/record/seedBrowser';
 import { toBids } from '../ladder/books';
 import { buildDossier } from './support/dossiers';
 import { expect, test } from './support/fixtures';
-import { tap } from './support/steps';
+import { createTouchDispatcher, setAppVisibility, tap } from './support/steps';
 
 const id = QUESTIONS.fedCut;
 const YES_BIDS = { 61: 100, 60: 300, 58: 600, 50: 1000, 1: 250_000 };
@@ -83,18 +83,6 @@ test('names the sides of a question that has named sides', async ({ page }) => {
 });
 
 test.describe('selection', () => {
-  test('follows a long press and drag along the ladder', async ({ page }) => {
-    await openDepth(page);
-    await getLevel(page, 'Yes 61').hover();
-    await page.mouse.down();
-    await expect(getReadout(page)).toContainText('Yes 61 or better');
-    await getLevel(page, 'Yes 58').hover();
-    await page.mouse.up();
-
-    await expect(getReadout(page)).toHaveText('Yes 58 or better 1,000 standing · average 59', { useInnerText: true });
-    await expectOutlineOn(page, 'Yes 58');
-  });
-
   test('follows a drag along the curve, and scrolls the ladder to the level', async ({ page, standIn }) => {
     await setBook(standIn, DEEP_BIDS, NO_BIDS);
     await openDepth(page);
@@ -120,14 +108,27 @@ test.describe('selection', () => {
   test.describe('on a touch screen', () => {
     test.use({ hasTouch: true });
 
+    test('follows a long press and drag along the ladder', async ({ page }) => {
+      await openDepth(page);
+      const { x, y, height } = await getLevel(page, 'Yes 61').boundingBox();
+      const dispatchTouch = await createTouchDispatcher(page);
+      const getRowCentre = (rowIndex) => ({ x: x + 80, y: y + (rowIndex + 0.5) * height });
+      await dispatchTouch('touchStart', getRowCentre(0));
+      await expect(getReadout(page)).toContainText('Yes 61 or better');
+      for (const rowIndex of [1, 2, 3, 2]) await dispatchTouch('touchMove', getRowCentre(rowIndex));
+      await dispatchTouch('touchEnd');
+
+      await expect(getReadout(page)).toHaveText('Yes 58 or better 1,000 standing · average 59', { useInnerText: true });
+      await expectOutlineOn(page, 'Yes 58');
+    });
+
     test('is not started by a vertical swipe, which scrolls', async ({ page, standIn }) => {
       await setBook(standIn, DEEP_BIDS, NO_BIDS);
       await page.clock.install();
       await openDepth(page);
       // With timers paused, a slow machine cannot turn the swipe into a long press.
       await page.clock.pauseAt(Date.now() + 10 * MINUTE);
-      const session = await page.context().newCDPSession(page);
-      const dispatchTouch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+      const dispatchTouch = await createTouchDispatcher(page);
       await dispatchTouch('touchStart', { x: 100, y: 680 });
       for (const y of [640, 560, 480, 400]) await dispatchTouch('touchMove', { x: 100, y });
       await dispatchTouch('touchEnd');
@@ -156,6 +157,16 @@ test.describe('a refresh', () => {
     expect(await getLevels(page, 'Yes').first().boundingBox()).toEqual(firstRowBox);
   });
 
+  test('moves the selection to the next better level if the selected one has gone', async ({ page, standIn }) => {
+    await openDepth(page);
+    await getLevel(page, 'No 30').click();
+    await setBook(standIn, YES_BIDS, { 37: 50, 20: 750 });
+    await tap(page, 'Refresh');
+
+    await expect(getReadout(page)).toContainText('No 37 or better');
+    await expectOutlineOn(page, 'No 37');
+  });
+
   test('tints only the level that changed', async ({ page, standIn }) => {
     await openDepth(page);
     await setBook(standIn, YES_BIDS, { ...NO_BIDS, 30: 999 });
@@ -180,12 +191,6 @@ test.describe('a refresh', () => {
 test.describe('auto-refresh', () => {
   /** Counted synchronously in the page, so the count is final as soon as the clock has advanced. */
   const getRequestCount = (page) => page.evaluate('depthRequestCount');
-
-  const setAppVisibility = (page, value) =>
-    page.evaluate((visibilityState) => {
-      Object.defineProperty(document, 'visibilityState', { value: visibilityState, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, value);
 
   /** Runs `trigger`, then waits with the clock still paused until the book that it requested is on the screen. */
   async function expectRefresh({ page, standIn }, size, trigger) {
@@ -231,6 +236,14 @@ test.describe('auto-refresh', () => {
 
     await expectRefresh({ page, standIn }, 2, () => setAppVisibility(page, 'visible'));
   });
+});
+
+test('a one-sided book names its empty side and has no spread', async ({ page, standIn }) => {
+  await setBook(standIn, {}, NO_BIDS);
+  await openDepth(page);
+
+  await expect(page.getByText('Nothing stands on Yes.')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Spread –' })).toBeVisible();
 });
 
 test('offline, keeps the last book under a banner', async ({ page, context }) => {

@@ -5,8 +5,6 @@ import { getNearTotal } from './measures';
 
 /** Real books usually hold an order at this price that is larger than all the others together. */
 const MIN_PRICE = 1;
-/** The larger side's near total always spans at least this fraction of the scale. */
-const MIN_NEAR_FRACTION = 1 / 3;
 
 const omitMinPrice = (levels: LadderLevel[]) => levels.filter(({ price }) => price > MIN_PRICE);
 
@@ -14,12 +12,12 @@ const omitMinPrice = (levels: LadderLevel[]) => levels.filter(({ price }) => pri
 export const getMaxTotal = (levels: LadderLevel[]): number => Math.max(1, ...levels.map(({ total }) => total));
 
 /**
- * Returns the upper bound of the linear size scale that both sides share: the largest total that leaves the levels
- * near the market readable. Larger totals are drawn clipped.
+ * Returns the upper bound of the linear size scale that both sides share: the largest total at which the levels near
+ * the market still span `minNearFraction` of the scale. Larger totals are drawn clipped.
  */
-export function getScaleMax(ladder: Ladder): number {
+export function getScaleMax(ladder: Ladder, minNearFraction = 0.5): number {
   const nearTotal = Math.max(getNearTotal(omitMinPrice(ladder.yes)), getNearTotal(omitMinPrice(ladder.no)));
-  const limit = nearTotal > 0 ? nearTotal / MIN_NEAR_FRACTION : Infinity;
+  const limit = nearTotal > 0 ? nearTotal / minNearFraction : Infinity;
   return getMaxTotal(listLevels(ladder).filter(({ total }) => total <= limit));
 }
 

@@ -19,8 +19,8 @@ import { ReadingSentence } from './ReadingSentence';
 import { useLevelSelection } from './selection';
 import { SelectionReadout } from './SelectionReadout';
 
-/** The window height, at the default font scale, below which a pinned curve would leave too few rows visible. */
-const MIN_PINNED_HEIGHT = 700;
+/** The window height that the pinned layout needs to show about six rows. The `text` part grows with the font scale. */
+const MIN_PINNED_HEIGHT = { fixed: 300, text: 360 };
 
 interface BookProps {
   heading: ReactNode;
@@ -33,7 +33,7 @@ interface BookProps {
 /** Where they fit, the curve and the shares are pinned and only the rows scroll. Otherwise they scroll with the rows. */
 export function Book({ heading, ladder, sideNames, reading }: BookProps) {
   const { height, fontScale } = useWindowDimensions();
-  const isPinned = height >= MIN_PINNED_HEIGHT * fontScale;
+  const isPinned = height >= MIN_PINNED_HEIGHT.fixed + MIN_PINNED_HEIGHT.text * fontScale;
   const selection = useLevelSelection(ladder);
   const viewport = useViewport();
   const { scrollRef, onLayout } = viewport;
@@ -49,7 +49,6 @@ export function Book({ heading, ladder, sideNames, reading }: BookProps) {
     </View>
   );
   const columnHeadings = <ColumnHeadings sideNames={sideNames} />;
-  const shares = <NearShares ladder={ladder} sideNames={sideNames} />;
 
   return (
     <>
@@ -72,11 +71,15 @@ export function Book({ heading, ladder, sideNames, reading }: BookProps) {
           // Otherwise a drag on the curve would scroll the curve itself away.
           shouldScrollToSelection={isPinned}
         />
-        {!isPinned && <View style={styles.scrollingShares}>{shares}</View>}
+        {!isPinned && (
+          <View style={styles.scrollingShares}>
+            <NearShares ladder={ladder} sideNames={sideNames} isStacked />
+          </View>
+        )}
       </Animated.ScrollView>
       <Footer>
         <SelectionReadout ladder={ladder} sideNames={sideNames} selection={selection} />
-        {isPinned && shares}
+        {isPinned && <NearShares ladder={ladder} sideNames={sideNames} />}
       </Footer>
     </>
   );

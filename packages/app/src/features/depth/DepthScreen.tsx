@@ -30,7 +30,9 @@ export function DepthScreen({ route }: ScreenProps<'Depth'>) {
   const question = useQuestion(questionId).data;
   const isOpen = (question?.status ?? 'open') === 'open';
   const view = useMarket('depth', { id: questionId }, { refetchInterval: isOpen && REFRESH_INTERVAL });
-  const ladder = useMemo(() => view.data && buildLadder(view.data), [view.data]);
+  // React Query keeps an unchanged side's identity, so a refresh that changes only `fetchedAt` rebuilds nothing.
+  const { yes, no } = view.data ?? {};
+  const ladder = useMemo(() => yes && no && buildLadder({ yes, no }), [yes, no]);
   const dossier = useDossier(questionId);
   const heading = question && <QuestionLine question={question} />;
   const emptyNotice = <EmptyNotice questionId={questionId} />;

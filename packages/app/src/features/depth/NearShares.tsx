@@ -15,48 +15,67 @@ import { formatShares, SIDES } from './labels';
 
 const words = strings.depth;
 
+interface NearSharesProps {
+  ladder: Ladder;
+  sideNames: SideNames | null;
+  /** Puts the caption on its own line, for large text. */
+  isStacked?: boolean;
+}
+
 /** Each side's share of the size standing near its best bid. */
-export function NearShares({ ladder, sideNames }: { ladder: Ladder; sideNames: SideNames | null }) {
+export function NearShares({ ladder, sideNames, isStacked }: NearSharesProps) {
   const styles = useStyles();
   const totals = mapValues(ladder, getNearTotal);
   const shares = formatShares(totals);
   const label = words.spokenShares(
     ...SIDES.map((side) => words.spokenShare(formatSide(side, { sideNames }), totals[side], shares[side])),
   );
-  const [yesFigures, noFigures] = SIDES.map((side) => (
-    <Column key={side} style={side === 'no' && styles.alignedRight}>
-      <Text variant="captionStrong" tone={side}>
-        {words.share(strings.common.side[side], shares[side])}
-      </Text>
-      <Text variant="caption" tone="muted">
-        {formatCount(totals[side])}
-      </Text>
-    </Column>
+  const [yesShare, noShare] = SIDES.map((side) => (
+    <Text key={side} variant="captionStrong" tone={side}>
+      {words.share(strings.common.side[side], shares[side])}
+    </Text>
   ));
+  const caption = (
+    <Text variant="caption" tone="muted" align="center" fill={!isStacked}>
+      {words.near}
+    </Text>
+  );
 
   return (
-    <Row accessible role="group" aria-label={label} gap="md" style={styles.shares}>
-      {yesFigures}
-      <Column fill>
-        <Row gap="xxs" style={styles.bar}>
+    <Column accessible role="group" aria-label={label}>
+      <Row gap="md">
+        {yesShare}
+        <Row fill gap="xxs">
           {SIDES.filter((side) => totals[side] > 0).map((side) => (
-            <View key={side} style={[styles.segment, styles[side], { flexGrow: totals[side] }]} />
+            <View
+              key={side}
+              style={[
+                styles.segment,
+                styles[side],
+                { width: `${Math.round((100 * totals[side]) / (totals.yes + totals.no))}%` },
+              ]}
+            />
           ))}
         </Row>
-        <Text variant="caption" tone="muted" align="center">
-          {words.near}
+        {noShare}
+      </Row>
+      <Row spread wrap={isStacked}>
+        <Text variant="caption" tone="muted">
+          {formatCount(totals.yes)}
         </Text>
-      </Column>
-      {noFigures}
-    </Row>
+        {!isStacked && caption}
+        <Text variant="caption" tone="muted" style={styles.alignedRight}>
+          {formatCount(totals.no)}
+        </Text>
+      </Row>
+      {isStacked && caption}
+    </Column>
   );
 }
 
 const useStyles = themedStyles((colours) => ({
-  shares: { alignItems: 'stretch' },
-  alignedRight: { alignItems: 'flex-end' },
-  bar: { flexGrow: 1, minHeight: space.lg },
-  segment: { minWidth: space.xs, height: space.xs, borderRadius: radius.round },
+  alignedRight: { marginLeft: 'auto' },
+  segment: { flexShrink: 1, minWidth: space.xs, height: space.xs, borderRadius: radius.round },
   yes: { backgroundColor: colours.yes },
   no: { backgroundColor: colours.no },
 }));

@@ -19,6 +19,9 @@ import { useSelectedLevel } from './selection';
 
 const words = strings.depth;
 
+/** The readout is pinned, so larger text would cover most of the ladder. */
+const MAX_FONT_SCALE = 1.5;
+
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** Direction along the Yes-price axis, by accessibility action or keyboard key. */
 const DIRECTIONS: Record<string, 1 | -1> = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
@@ -67,12 +70,14 @@ export function SelectionReadout({ ladder, sideNames, selection }: SelectionRead
         {text ? (
           <>
             <Badge label={text.heading} tone={text.side} />
-            <Text variant="bodyStrong">{text.figures}</Text>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {text.figures}
+            </Text>
           </>
         ) : (
           <Row style={styles.hint}>
             <Icon glyph={Pointer} tone="muted" />
-            <Text variant="detail" tone="muted" fill>
+            <Text variant="detail" tone="muted" fill maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {words.selectionHint}
             </Text>
           </Row>

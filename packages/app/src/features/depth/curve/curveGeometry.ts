@@ -49,11 +49,17 @@ const MAX_PRICE = 100;
 /** Price points shown beyond each best bid and beyond the reading, in the near view. */
 const MARKET_MARGIN = 19;
 const READING_MARGIN = 4;
+/** Lower than the bars' fraction, because clipping hides the shape of a curve. */
+const MIN_NEAR_FRACTION = 0.2;
+/** Keeps a line at price 0 or 100 fully on the canvas. */
+const EDGE_INSET = 1;
 
 const createStepPath = line<Point>(
   ({ x }) => x,
   ({ y }) => y,
-).curve(curveStepAfter);
+)
+  .curve(curveStepAfter)
+  .digits(1);
 
 const getBestYesPrices = ({ yes, no }: Ladder) => compact([yes[0], no[0]]).map(({ yesPrice }) => yesPrice);
 
@@ -96,7 +102,7 @@ function getCurveGeometry(
   scaleMax: number,
 ): CurveGeometry {
   const plot = getPlotBounds(frame, { top: getTagHeight(frame) + AXIS_GAP });
-  const xScale = scaleLinear(range, [plot.left, plot.right]);
+  const xScale = scaleLinear(range, [plot.left + EDGE_INSET, plot.right - EDGE_INSET]);
   const yScale = scaleLinear([0, scaleMax], [plot.bottom, plot.top]);
   function toPoint(level: LadderLevel): CurvePoint {
     const { key, side, yesPrice, total } = level;
@@ -122,11 +128,12 @@ function getCurveGeometry(
 export function getCurveViews(input: CurveInput, frame: Frame): CurveViews {
   const { ladder, reading } = input;
   const nearRange = getNearRange(ladder, reading);
-  const scaleMax = getScaleMax(ladder);
-  const unclippedLevels = filterByRange(listLevels(ladder), nearRange).filter(({ total }) => total <= scaleMax);
+  const fullScaleMax = getFullScaleMax(ladder);
+  const nearLimit = Math.min(fullScaleMax, getScaleMax(ladder, MIN_NEAR_FRACTION));
+  const unclippedLevels = filterByRange(listLevels(ladder), nearRange).filter(({ total }) => total <= nearLimit);
   return {
     near: getCurveGeometry(input, frame, nearRange, getMaxTotal(unclippedLevels)),
-    full: getCurveGeometry(input, frame, [0, MAX_PRICE], getFullScaleMax(ladder)),
+    full: getCurveGeometry(input, frame, [0, MAX_PRICE], fullScaleMax),
   };
 }
 

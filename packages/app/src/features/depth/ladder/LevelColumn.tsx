@@ -32,41 +32,37 @@ export function LevelColumn({ side, sideNames, levels, grid }: LevelColumnProps)
       </View>
     );
   }
+  const cellStyle = [styles.cell, styles[side], { height: grid.rowHeight }];
   return (
     <View role="list" aria-label={words.bids(sideName)} style={styles.column}>
       {levels.map((level) => (
-        <LevelCell
+        <View
           key={level.key}
-          side={side}
-          price={level.price}
-          sizeText={formatSize(level.size, grid.maxSizeLength)}
-          label={words.spokenLevel(sideName, level)}
-          height={grid.rowHeight}
-        />
+          accessible
+          role="listitem"
+          aria-label={words.spokenLevel(sideName, level)}
+          style={cellStyle}
+        >
+          <LevelFigures side={side} price={level.price} size={level.size} maxSizeLength={grid.maxSizeLength} />
+        </View>
       ))}
     </View>
   );
 }
 
-interface LevelCellProps {
-  side: Side;
-  price: number;
-  sizeText: string;
-  /** Includes the total and average, so that a screen reader user needs no selection. */
-  label: string;
-  height: number;
-}
+type LevelFiguresProps = Pick<LadderLevel, 'side' | 'price' | 'size'> & Pick<LadderGrid, 'maxSizeLength'>;
 
-const LevelCell = memo(function LevelCell({ side, price, sizeText, label, height }: LevelCellProps) {
+/** Memoised apart from its cell, whose label includes the total and so changes with every better level. */
+const LevelFigures = memo(function LevelFigures({ side, price, size, maxSizeLength }: LevelFiguresProps) {
   return (
-    <View accessible role="listitem" aria-label={label} style={[styles.cell, styles[side], { height }]}>
+    <>
       <Text variant="bodyStrong" tone={side}>
         {price}
       </Text>
       <Text variant="detail" tone="secondary" numberOfLines={1}>
-        {sizeText}
+        {formatSize(size, maxSizeLength)}
       </Text>
-    </View>
+    </>
   );
 });
 

@@ -25,7 +25,7 @@ const PRICE_LENGTH = 3;
 
 const BAR_GAP = 1;
 /** Keeps the smallest total visible. */
-const MIN_BAR_WIDTH = 1.5;
+const MIN_BAR_WIDTH = 2;
 /** A bar whose total exceeds the scale ends in an arrowhead of this width. */
 const ARROWHEAD_WIDTH = 6;
 
@@ -49,7 +49,7 @@ export function getBarPaths(ladder: Ladder, { columnWidth, rowHeight }: LadderGr
   function getBarPath({ side, rowIndex, total }: LadderLevel) {
     const direction = side === 'yes' ? -1 : 1;
     const startX = columnWidth + direction * BAR_GAP;
-    const endX = startX + direction * Math.max(MIN_BAR_WIDTH, maxWidth * Math.min(1, total / scaleMax));
+    const endX = startX + direction * clamp(Math.round((maxWidth * total) / scaleMax), MIN_BAR_WIDTH, maxWidth);
     const cornerX = total > scaleMax ? endX - direction * ARROWHEAD_WIDTH : endX;
     const top = rowIndex * rowHeight;
     const bottom = top + rowHeight - BAR_GAP;
