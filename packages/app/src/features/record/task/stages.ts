@@ -1,3 +1,4 @@
+import type { Clock } from '@foreword/domain/time';
 import type { DossierStore } from '../../../dossiers/store';
 import type { Ports } from '../../../ports';
 import type { OnProgress } from '../../../ports/files';
@@ -22,7 +23,8 @@ export type Stage =
 export type StartStage = (stage: Stage) => OnProgress;
 
 /** The subset of the app's services that export, backup and restore use. */
-export interface RecordServices extends Pick<Ports, 'files' | 'archive' | 'shareSheet' | 'filePicker' | 'clock'> {
+export interface RecordServices extends Pick<Ports, 'files' | 'archive' | 'shareSheet' | 'filePicker'> {
+  clock: Clock;
   dossiers: DossierStore;
   preferences: PreferenceStore;
 }
