@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 
 import { DossierBadge } from '../../dossiers/DossierBadge';
 import { dotted, outcomeName } from '../../format/question';
-import { useOpenQuestion, useQuote } from '../../market/hooks';
+import { useOpenQuestion } from '../../market/hooks';
 import { PriceOrResult } from '../../market/parts/prices';
 import { memoRow, useSpokenQuote } from '../../market/parts/rows';
 import { useServices } from '../../services/context';
@@ -16,6 +16,7 @@ import { Icon } from '../../ui/Icon';
 import { Row, useSurfaces } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { LatestQuestion } from './LatestQuestion';
 import { Section } from './sections';
 
 const BASE_CARD_WIDTH = 232;
@@ -39,7 +40,9 @@ export function ClosingSoon({ questions }: { questions: Question[] }) {
         contentContainerStyle={styles.rail}
       >
         {questions.map((question) => (
-          <ClosingCard key={question.id} question={question} width={cardWidth} />
+          <LatestQuestion key={question.id} of={question}>
+            {(latest) => <ClosingCard question={latest} width={cardWidth} />}
+          </LatestQuestion>
         ))}
       </ScrollView>
     </Section>
@@ -49,15 +52,14 @@ export function ClosingSoon({ questions }: { questions: Question[] }) {
 const ClosingCard = memoRow(function ClosingCard({ question, width }: { question: Question; width: number }) {
   const { dates } = useServices();
   const open = useOpenQuestion();
-  const latest = { ...question, ...useQuote(question.id) };
-  const { id, title, closeTime, yesPrice } = latest;
+  const { id, title, closeTime, yesPrice } = question;
   const nearDay = closeTime && dates.nearDay(closeTime);
   const closes = closeTime && (nearDay ? `${nearDay} ${dates.time(closeTime)}` : dates.shortWeekday(closeTime));
   const outcome = outcomeName(question) ?? strings.common.side.yes;
 
   return (
     <Touchable
-      aria-label={dotted(title, outcome, useSpokenQuote(id, latest), closes && strings.market.closes(closes))}
+      aria-label={dotted(title, outcome, useSpokenQuote(id, question), closes && strings.market.closes(closes))}
       onPress={() => open(question)}
       style={[useSurfaces().card, styles.card, { width }]}
     >
@@ -77,7 +79,7 @@ const ClosingCard = memoRow(function ClosingCard({ question, width }: { question
         <Text variant="detail" tone="secondary" numberOfLines={2} fill proportional>
           {outcome}
         </Text>
-        <PriceOrResult question={latest} />
+        <PriceOrResult question={question} />
       </Row>
       <Bar share={(yesPrice ?? 0) / 100} isThin />
     </Touchable>

@@ -12,6 +12,7 @@ import { TabHeader } from '../../ui/headers';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { ClosingSoon } from './ClosingSoon';
+import { LatestQuestion } from './LatestQuestion';
 import { LobbySkeleton } from './LobbySkeleton';
 import { OpenDossiers } from './OpenDossiers';
 import { MarketRow } from './rows';
@@ -38,7 +39,11 @@ export function LobbyScreen() {
               <ClosingSoon questions={sections.closingSoon} />
               {(['mostTraded', 'biggestMoves'] as const).map((name) => (
                 <RowSection key={name} name={name} items={sections[name]}>
-                  {(question) => <MarketRow key={question.id} question={question} />}
+                  {(question) => (
+                    <LatestQuestion key={question.id} of={question}>
+                      {(latest) => <MarketRow question={latest} />}
+                    </LatestQuestion>
+                  )}
                 </RowSection>
               ))}
             </Column>

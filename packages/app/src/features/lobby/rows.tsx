@@ -51,10 +51,9 @@ function LobbyRow({ subject, quote, note, onPress }: LobbyRowProps) {
   );
 }
 
-/** The question's own entry comes first, so that one question never shows two prices on this page. */
 export const MarketRow = memoRow(function MarketRow({ question }: { question: Question }) {
-  const open = useOpenQuestion();
-  return <LobbyRow subject={question} quote={useQuote(question.id) ?? question} onPress={() => open(question)} />;
+  const openQuestion = useOpenQuestion();
+  return <LobbyRow subject={question} quote={question} onPress={() => openQuestion(question)} />;
 }, 'volume24h');
 
 const UNQUOTED = { status: 'open', result: 'none', yesPrice: null, priceChange24h: 0 } as const;
