@@ -16,7 +16,7 @@ test('the category and result filters combine', async ({ page }) => {
   await expect(getQuestionRows(page)).toHaveText([/^Brisbane quarter-final completed\?.*Other$/]);
 });
 
-test('an event’s outcomes are folded until the fold is opened', async ({ page }) => {
+test('an event’s outcomes unfold, and lead to the whole event', async ({ page }) => {
   await openVault(page);
   await selectOption(page, 'Sport');
   const siblings = getButtons(page, /^[^·?]+ · Resolved No$/);
@@ -24,6 +24,8 @@ test('an event’s outcomes are folded until the fold is opened', async ({ page 
   await expect(siblings).toHaveCount(0);
   await tap(page, '2 more outcomes · all No');
   await expect(siblings).toHaveCount(2);
+  await tap(page, 'See the whole event');
+  await expect(page.getByRole('heading', { name: '200 outcomes' })).toBeVisible();
 });
 
 test('a row opens its question read-only, with the result', async ({ page }) => {

@@ -2,16 +2,16 @@ import type { Question } from '@foreword/domain/market';
 import type { PagedView } from '../../market/hooks';
 import type { VaultEntry } from './grouping';
 
-import { useMemo, useState } from 'react';
+import { useMemo, useReducer } from 'react';
 import { countBy, xor } from 'es-toolkit';
 
 import { dotted } from '../../format/question';
 import { standingOf } from '../../market/parts/badges';
-import { FoldRow, ListHeading, MarketList } from '../../market/parts/lists';
+import { ListHeading, MarketList } from '../../market/parts/lists';
 import { useServices } from '../../services/context';
 import { strings } from '../../strings';
 import { groupByDay } from './grouping';
-import { SettledRow, SiblingRow } from './rows';
+import { EventFold, EventLink, SettledRow, SiblingRow } from './rows';
 
 /** "6 more outcomes · 2 Yes, 4 No" */
 function describeFold(siblings: Question[]) {
@@ -24,7 +24,7 @@ function describeFold(siblings: Question[]) {
 
 export function VaultList({ questions, pages }: { questions: Question[]; pages: PagedView<Question> }) {
   const { dates } = useServices();
-  const [openFoldKeys, setOpenFoldKeys] = useState<string[]>([]);
+  const [openFoldKeys, toggleFold] = useReducer((keys: string[], key: string) => xor(keys, [key]), []);
   const entries = useMemo(() => groupByDay(questions, openFoldKeys), [questions, openFoldKeys]);
 
   function renderEntry({ item }: { item: VaultEntry }) {
@@ -38,12 +38,15 @@ export function VaultList({ questions, pages }: { questions: Question[]; pages: 
         return <SiblingRow question={item.question} />;
       case 'fold':
         return (
-          <FoldRow
+          <EventFold
+            foldKey={item.key}
             label={describeFold(item.siblings)}
             isOpen={item.isOpen}
-            onPress={() => setOpenFoldKeys(xor(openFoldKeys, [item.key]))}
+            onToggle={toggleFold}
           />
         );
+      case 'eventLink':
+        return <EventLink eventId={item.eventId} />;
     }
   }
 

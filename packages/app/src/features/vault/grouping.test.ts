@@ -36,8 +36,12 @@ it('folds an event with no Yes under its most traded outcome', () => {
   expect(describeEntries(questions)).toContain('groupHeader c');
 });
 
-it('lists the other outcomes under an open fold', () => {
-  expect(describeEntries(RACE, ['2027-01-07 race']).slice(3)).toEqual(['sibling a', 'sibling c']);
+it('lists the other outcomes and a link to the event under an open fold', () => {
+  expect(describeEntries(RACE, ['2027-01-07 race']).slice(3)).toEqual([
+    'sibling a',
+    'sibling c',
+    'eventLink link 2027-01-07 race',
+  ]);
 });
 
 it('groups an event’s outcomes even when another event settled between them', () => {

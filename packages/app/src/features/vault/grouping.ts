@@ -14,6 +14,7 @@ export type VaultEntry = { key: string } & (
   | { kind: 'day'; day: CalendarDate }
   | { kind: RowKind; question: Question }
   | { kind: 'fold'; siblings: Question[]; isOpen: boolean }
+  | { kind: 'eventLink'; eventId: string }
 );
 
 const createRows = (kind: RowKind, questions: Question[]): VaultEntry[] =>
@@ -24,10 +25,13 @@ function foldEvent(key: string, questions: Question[], isOpen: boolean): VaultEn
   const [header] = orderBy(questions, [({ result }) => result === 'yes', 'volume24h'], ['desc', 'desc']);
   if (!header || questions.length < MIN_FOLDED_OUTCOMES) return createRows('question', questions);
   const siblings = questions.filter((question) => question !== header);
+  const entries: VaultEntry[] = [...createRows('groupHeader', [header]), { kind: 'fold', key, siblings, isOpen }];
+  if (!isOpen) return entries;
+  // The Vault holds only each day's most traded questions, so the event may have more outcomes than these.
   return [
-    ...createRows('groupHeader', [header]),
-    { kind: 'fold', key, siblings, isOpen },
-    ...createRows('sibling', isOpen ? siblings : []),
+    ...entries,
+    ...createRows('sibling', siblings),
+    { kind: 'eventLink', key: `link ${key}`, eventId: header.eventId },
   ];
 }
 
