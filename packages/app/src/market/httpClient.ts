@@ -1,21 +1,14 @@
-import type { CallName } from '@foreword/domain/market';
 import type { MarketClient } from '../ports/market';
 
 import { attempt } from 'es-toolkit';
 
-import { API, apiErrorSchema } from '@foreword/domain/market';
+import { apiErrorSchema, buildRequestPath } from '@foreword/domain/market';
 import { SECOND } from '@foreword/domain/time';
 import { MarketError } from '../ports/market';
 import { readAnswer } from './answers';
 
 /** Android's requests never time out by themselves. */
 const TIMEOUT = 15 * SECOND;
-
-function buildPath(name: CallName, { id = '', ...query }: Record<string, string | undefined>): string {
-  const given = Object.entries(query).filter((entry): entry is [string, string] => entry[1] !== undefined);
-  const path = API[name].path.replace(':id', encodeURIComponent(id));
-  return given.length > 0 ? `${path}?${new URLSearchParams(given).toString()}` : path;
-}
 
 function toMarketError(status: number, body: unknown): MarketError {
   // A proxy's or a hotel's own 404 page says nothing about the question.
@@ -35,7 +28,7 @@ async function download(url: string, timeout: number) {
 export const connectOverHttp =
   (address: string, timeout = TIMEOUT): MarketClient =>
   async (name, input) => {
-    const { response, text } = await download(address + buildPath(name, input), timeout);
+    const { response, text } = await download(address + buildRequestPath(name, input), timeout);
     const [, body] = attempt((): unknown => JSON.parse(text));
     if (!response.ok) throw toMarketError(response.status, body);
     try {

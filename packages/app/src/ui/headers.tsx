@@ -19,7 +19,7 @@ export function TabHeader({ title, subtitle, children }: PropsWithChildren<{ tit
   return (
     <Row gap="none" style={styles.tab}>
       <Column fill>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.2} numberOfLines={1}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.2} numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
         <Text variant="caption" tone="muted">

@@ -43,7 +43,7 @@ function WorkRow({ work }: { work: Work }) {
           <Text variant="bodyStrong" proportional>
             {work.name}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" proportional>
             {work.licence}
           </Text>
         </Column>

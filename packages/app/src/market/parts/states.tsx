@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import type { MarketView, Trouble } from '../hooks';
 
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { SECOND } from '@foreword/domain/time';
 import { useServices } from '../../services/context';
 import { strings } from '../../strings';
-import { TextButton } from '../../ui/Button';
+import { IconButton, TextButton } from '../../ui/Button';
 import { Banner, Notice } from '../../ui/Notice';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { PullToRefresh } from './refreshing';
@@ -44,13 +45,16 @@ function useRetry(trouble: Trouble | undefined) {
 export function FreshnessBanner({ of: { fetchedAt, trouble, isDelayed } }: { of: MarketView }) {
   const { dates } = useServices();
   const retry = useRetry(trouble);
+  // A text button would then take half the banner's width.
+  const hasLargeText = useWindowDimensions().fontScale > 1.3;
   const isStillDelayed = useDelayedFlag(isDelayed);
   const reason = trouble ?? (isStillDelayed ? 'delayed' : undefined);
   if (!reason || !fetchedAt) return null;
   const when = dates.daysAhead(fetchedAt) === 0 ? dates.time(fetchedAt) : dates.dayAndTime(fetchedAt);
   return (
     <Banner icon={ICONS[reason]} message={strings.market.lastUpdated(strings.market.stale[reason], when)}>
-      {retry && <TextButton tone="text" {...retry} />}
+      {retry &&
+        (hasLargeText ? <IconButton icon={RefreshCw} tone="text" {...retry} /> : <TextButton tone="text" {...retry} />)}
     </Banner>
   );
 }
