@@ -5,7 +5,7 @@ import { DashPathEffect, Path } from '@shopify/react-native-skia';
 import { useChartContext } from '../chartContext';
 
 const LINE_WIDTH = 1.5;
-export const DASH_INTERVALS = [4, 3];
+const DASH_INTERVALS = [4, 3];
 
 interface StrokeProps {
   /** SVG path data, as d3-shape generates it. */

@@ -11,6 +11,8 @@ import { ColumnTitles, TradeRow } from './TradeRow';
 
 /** Beyond this scroll offset the newest trade is out of view. */
 const TOP_THRESHOLD = 40;
+/** By default FlashList keeps every row that a fast scroll mounted. */
+const MAX_RECYCLED_ROWS = 16;
 
 interface TradeListProps {
   tape: Tape;
@@ -27,7 +29,10 @@ export function TradeList({ tape, trades, sideNames, isScrolled, onScrolledChang
       <ColumnTitles />
       <MarketList
         pages={tape.pagingState === 'idle' ? tape : { ...tape, loadMore: noop }}
+        // No row is focusable, so a keyboard needs the list itself to scroll it.
+        tabIndex={0}
         data={trades}
+        maxItemsInRecyclePool={MAX_RECYCLED_ROWS}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <TradeRow trade={item} sideNames={sideNames} fullBarCount={fullBarCount} />}
         // At the top, new trades push the list down. Further down, the rows being read must not move.

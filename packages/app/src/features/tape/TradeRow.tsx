@@ -133,5 +133,5 @@ const useStyles = themedStyles((colours) => ({
   price: { alignItems: 'flex-end' },
   count: { flexGrow: 1, alignItems: 'flex-end' },
   // Mirrored, so that the bar grows from the same edge as the digits.
-  bar: { width: BAR_WIDTH, transform: [{ scaleX: -1 }] },
+  bar: { position: 'absolute', top: '100%', right: 0, width: BAR_WIDTH, transform: [{ scaleX: -1 }] },
 }));

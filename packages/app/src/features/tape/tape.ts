@@ -24,7 +24,7 @@ export function getPagingState(pageSizes: number[], hasMore: boolean): PagingSta
 /** Only the newest trades set the scale, so that loading older pages does not resize the bars on screen. */
 const SCALE_SAMPLE_SIZE = 100;
 /** Trade sizes are heavy-tailed: scaling to the maximum would let one trade flatten every other bar. */
-const OUTLIER_RATIO = 0.05;
+const OUTLIER_RATIO = 0.1;
 
 /** The count at which a size bar is full: the largest that is not an outlier. */
 export function getFullBarCount(trades: Trade[]): number {
