@@ -76,6 +76,16 @@ describe("the source's budget", () => {
     expect((await tape(99, '203.0.113.2')).status).toBe(200);
   });
 
+  it("answers one client's surplus look-ups from the catalogue", async () => {
+    const { clock, exchange, statusOf } = await startRig({ stock: numberedEvents(10), env: { RATE_LIMIT: '30' } });
+    clock.advance(HOUR);
+    const countBefore = exchange.requestCount();
+
+    for (const index of range(10)) expect(await statusOf('lookup', { ids: `kalshi:Q${index}` })).toBe(200);
+
+    expect(exchange.requestCount() - countBefore).toBe(3);
+  });
+
   it('refuses at once what its queue has no room for', async () => {
     const pace = { source: { requestsPerSecond: 4, queueLimit: 4 } };
     const { get } = await startRig({ stock: numberedEvents(60), env: BEHIND_A_PROXY, pace });

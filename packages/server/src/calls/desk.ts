@@ -13,20 +13,24 @@ import { FairShare } from './fairShare';
 
 const COPIES_KEPT = { max: 20_000, maxSize: 24 * 2 ** 20 };
 /** Of the requests that a client may make, the part that may each cost a source call. */
-const SHARE_OF_RATE_LIMIT = { known: 1 / 10, unknown: 1 / 30 };
+const SHARE_OF_RATE_LIMIT = { known: 1 / 10, bulkRefresh: 1 / 10, unknown: 1 / 30 };
 
 /** Where readers' requests meet the sources: it rations them, keeps the answers and limits the wait. */
 export class Desk {
   /** For calls that a source cannot batch, about things known to exist. */
   readonly known: FairShare;
+  /** For refreshing a look-up's stale questions. Separate, so that a settlement check cannot use up `known`. */
+  readonly bulkRefresh: FairShare;
   /** For ids that may be made up. They cost several calls each, since the archive must be asked too. */
   readonly unknown: FairShare;
   private readonly copies: LRUCache<string, Uint8Array, () => Promise<unknown>>;
 
   constructor(private readonly parts: Parts) {
     const { settings, clock } = parts;
-    this.known = new FairShare(Math.ceil(settings.rateLimit * SHARE_OF_RATE_LIMIT.known), clock);
-    this.unknown = new FairShare(Math.ceil(settings.rateLimit * SHARE_OF_RATE_LIMIT.unknown), clock);
+    const createShare = (fraction: number) => new FairShare(Math.ceil(settings.rateLimit * fraction), clock);
+    this.known = createShare(SHARE_OF_RATE_LIMIT.known);
+    this.bulkRefresh = createShare(SHARE_OF_RATE_LIMIT.bulkRefresh);
+    this.unknown = createShare(SHARE_OF_RATE_LIMIT.unknown);
     this.copies = new LRUCache({
       ...COPIES_KEPT,
       sizeCalculation: (packed, key) => packed.length + key.length,

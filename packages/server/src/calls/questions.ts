@@ -56,7 +56,7 @@ export class Questions {
     const [stale, unknown] = partition(due, (id) => held.get(id) !== undefined);
 
     await Promise.allSettled([
-      ...bySource(stale).map((ids) => this.desk.ifQuick(this.ask(ids, 'reader'))),
+      ...bySource(stale).map((ids) => this.refreshStale(ids, client)),
       ...bySource(unknown).map((ids) => this.askAboutUnknown(ids, client)),
     ]);
     for (const id of due) held.set(id, this.held(id));
@@ -92,6 +92,10 @@ export class Questions {
   private async discover(id: string, client: string): Promise<Question> {
     if (!this.missing.has(id)) await this.askAboutUnknown([id], client);
     return this.heldOrRefuse(id);
+  }
+
+  private refreshStale(ids: string[], client: string) {
+    return this.desk.ifQuick(this.desk.bulkRefresh.run(client, () => this.ask(ids, 'reader')));
   }
 
   private askAboutUnknown(ids: string[], client: string) {
