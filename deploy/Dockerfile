@@ -15,7 +15,7 @@ COPY --from=build /source/packages/server/build ./
 RUN install -d -o node -g node /data
 VOLUME /data
 USER node
-ENV HOST=0.0.0.0 PORT=8787 DATA_DIR=/data NODE_OPTIONS="--max-old-space-size=768 --max-semi-space-size=8"
+ENV HOST=0.0.0.0 PORT=8787 DATA_DIR=/data NODE_OPTIONS="--max-old-space-size=768 --max-semi-space-size=4"
 EXPOSE 8787
 HEALTHCHECK --start-period=1m \
   CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const SLICE_MILLISECONDS = 1;
+const SLICE_MILLISECONDS = 0.5;
 
 /** One for the process, as the event loop is, so that nested loops share a slice. */
 let sliceEnd = 0;

@@ -42,7 +42,7 @@ export class Keeper {
   async crawl(signal: AbortSignal) {
     const { source, store } = this;
     const start = this.clock.now();
-    const unlisted = new Set(this.own(store.catalogue.events()).map(({ id }) => id));
+    const unlisted = this.getOwnEventIds();
     const absent: string[] = [];
 
     for await (const page of source.crawlOpen()) {
@@ -93,6 +93,11 @@ export class Keeper {
       await gently(found, signal, (listing) => this.store.update(listing));
       await gently(missing, signal, (id) => this.store.remove(id));
     }
+  }
+
+  /** Not inlined in `crawl`: a suspended function retains its temporaries, here every event that the crawl replaces. */
+  private getOwnEventIds(): Set<string> {
+    return new Set(this.own(this.store.catalogue.events()).map(({ id }) => id));
   }
 
   private own<Item extends { id: string }>(items: Item[]) {

@@ -21,7 +21,7 @@ const HEADERS = {
 const REFUSALS = [400, 404, 422];
 
 /** Parsed in under a millisecond. */
-const CHUNK_BYTES = 2 ** 16;
+const CHUNK_BYTES = 2 ** 15;
 
 export class FailedStatus extends Error {
   constructor(
