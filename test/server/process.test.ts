@@ -1,21 +1,22 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, watch } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { open, rm, writeFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { snapshotPath } from '@foreword/server/store/snapshot';
+import { getDraftPath, snapshotPath } from '@foreword/server/store/snapshot';
 import { startExchange } from '../../dev/market/exchange/exchange';
-import { eventually, readerOf, startRig, temporaryFolder } from './rig';
+import { createTemporaryDirectory, readerOf, startRig, waitUntil } from './rig';
 import { numberedEvents } from './stock';
 
 beforeAll(() => void execFileSync('npm', ['run', 'preserver']));
 
 async function launch(env) {
   const child = spawn(process.execPath, ['packages/server/build/server.cjs'], {
-    env: { PORT: '0', DATA_DIR: await temporaryFolder(), ...env },
+    env: { PORT: '0', DATA_DIR: await createTemporaryDirectory(), ...env },
   });
   onTestFinished(() => void child.kill('SIGKILL'));
   return { child, exitCode: once(child, 'close').then(([code]) => code) };
@@ -33,16 +34,31 @@ async function launchOnStandIn(env) {
   return { child, exitCode, exchange, log, ...readerOf(log[0].url) };
 }
 
+/** A named pipe at `draftPath` blocks the write part-way. The bytes written so far are then left there as a file. */
+async function killDuringSnapshotWrite(child, draftPath) {
+  execFileSync('mkfifo', [draftPath]);
+  child.kill('SIGTERM');
+  const pipe = await open(draftPath);
+  const { buffer, bytesRead } = await pipe.read();
+
+  child.kill('SIGKILL');
+  expect(await once(child, 'exit')).toEqual([null, 'SIGKILL']);
+
+  await pipe.close();
+  await rm(draftPath);
+  await writeFile(draftPath, buffer.subarray(0, bytesRead));
+}
+
 describe('the server process', () => {
   it('logs nothing about its readers, and on SIGTERM answers those waiting, saves and exits', async () => {
-    const DATA_DIR = await temporaryFolder();
+    const DATA_DIR = await createTemporaryDirectory();
     const { child, exitCode, exchange, log, get, statusOf } = await launchOnStandIn({ DATA_DIR });
-    await eventually(() => statusOf('search', { q: 'ballot private' })).toBe(200);
+    await waitUntil(() => statusOf('search', { q: 'ballot private' })).toBe(200);
     await Promise.all([get('/private'), get('/questions/private'), get('/questions/%private')]);
 
     const waiting = statusOf('question', { id: 'kalshi:private' });
     const asked = exchange.requestCount('/markets');
-    await eventually(() => exchange.requestCount('/markets')).toBeGreaterThan(asked);
+    await waitUntil(() => exchange.requestCount('/markets')).toBeGreaterThan(asked);
     child.kill('SIGTERM');
 
     expect([await waiting, await exitCode, existsSync(snapshotPath(DATA_DIR))]).toEqual([404, 0, true]);
@@ -50,19 +66,35 @@ describe('the server process', () => {
     expect(JSON.stringify(log.slice(1))).not.toMatch(/private|127\.0\.0\.1/);
   });
 
+  it('stops cleanly when SIGTERM is sent to `npm run server`', async () => {
+    const exchange = await startExchange();
+    onTestFinished(exchange.close);
+    const env = {
+      ...process.env,
+      ...exchange.env,
+      PORT: '0',
+      LOG_LEVEL: 'info',
+      DATA_DIR: await createTemporaryDirectory(),
+    };
+    const npm = spawn('npm', ['run', '--silent', 'server'], { env });
+    onTestFinished(() => void npm.kill());
+    await waitUntil(() => exchange.requestCount()).toBeGreaterThan(0);
+
+    npm.kill('SIGTERM');
+
+    expect(await once(npm, 'exit')).toEqual([0, null]);
+  });
+
   it('leaves the last snapshot whole when killed while writing the next', async () => {
-    const env = { DATA_DIR: await temporaryFolder() };
+    const env = { DATA_DIR: await createTemporaryDirectory() };
     await (await startRig({ stock: numberedEvents(3000), env })).server.close();
 
     const exchange = await startExchange();
     onTestFinished(exchange.close);
     exchange.command({ type: 'fault', at: 'exchange', fault: 'down' });
-    const { child, exitCode } = await launch({ ...exchange.env, ...env });
-    await once(child.stdout, 'data');
-    const watcher = watch(env.DATA_DIR, () => child.kill('SIGKILL'));
-    child.kill('SIGTERM');
-    await exitCode;
-    watcher.close();
+    const { child } = await launch({ ...exchange.env, ...env });
+    await waitUntil(() => exchange.requestCount()).toBeGreaterThan(0);
+    await killDuringSnapshotWrite(child, getDraftPath(env.DATA_DIR));
 
     const { get } = await startRig({ env: { ...exchange.env, ...env }, cold: true });
     expect(await (await get('/health')).json()).toMatchObject({ ready: true, questions: { catalogue: 3000 } });

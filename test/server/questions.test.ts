@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { DAY, MINUTE, SECOND, toInstant } from '@foreword/domain/time';
 import { QUESTIONS } from '../../dev/market/samples';
-import { eventually, idsOf, startRig } from './rig';
+import { idsOf, startRig, waitUntil } from './rig';
 import { numberedEvents } from './stock';
 
 describe.each([QUESTIONS.payrolls, QUESTIONS.tradeDeal])('%s, with no background refresh', (id) => {
@@ -92,11 +92,11 @@ describe('the background refresh', () => {
     const setPrice = (n, price) => exchange.command({ type: 'setPrice', id: `kalshi:Q${n}`, price });
 
     setPrice(1099, 60);
-    await eventually(() => listedPrice(1099)).toBe(60);
+    await waitUntil(() => listedPrice(1099)).toBe(60);
     setPrice(0, 70);
     setPrice(1099, 70);
 
-    await eventually(() => listedPrice(1099)).toBe(70);
+    await waitUntil(() => listedPrice(1099)).toBe(70);
     expect(await listedPrice(0)).toBe(50);
   });
 
@@ -104,7 +104,7 @@ describe('the background refresh', () => {
     const pace = { source: { requestsPerSecond: 2 } };
     const { call, get } = await startRig({ stock: numberedEvents(20_000), pace, cold: true });
 
-    await eventually(async () => (await get('/ready')).status).toBe(200);
+    await waitUntil(async () => (await get('/ready')).status).toBe(200);
 
     expect((await call('lobby')).mostTraded).not.toEqual([]);
     expect((await (await get('/health')).json()).sources.kalshi.catalogueAgeSeconds).toBeNull();

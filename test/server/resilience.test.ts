@@ -8,7 +8,7 @@ import { snapshotPath } from '@foreword/server/store/snapshot';
 import { EXCHANGE_FAULTS } from '../../dev/market/commands';
 import { QUESTIONS } from '../../dev/market/samples';
 import { EVERY_CALL } from './everyCall';
-import { eventually, idsOf, RESTLESS, startRig, temporaryFolder } from './rig';
+import { createTemporaryDirectory, idsOf, RESTLESS, startRig, waitUntil } from './rig';
 import { numberedEvents } from './stock';
 
 const inject = (fault, source) => (exchange) => exchange.command({ type: 'fault', at: 'exchange', fault, source });
@@ -28,7 +28,7 @@ function watchBudget(exchange) {
 
 async function afterMoreRequests(exchange, part, count) {
   const target = exchange.requestCount(part) + count;
-  await eventually(() => exchange.requestCount(part)).toBeGreaterThanOrEqual(target);
+  await waitUntil(() => exchange.requestCount(part)).toBeGreaterThanOrEqual(target);
 }
 
 describe('when the sources misbehave', () => {
@@ -51,7 +51,7 @@ describe('when the sources misbehave', () => {
       expectWithinBudget();
 
       exchange.command({ type: 'clearFault' });
-      await eventually(async () => {
+      await waitUntil(async () => {
         clock.advance(3 * SECOND);
         return (await call('lobby')).biggestMoves[0].yesPrice;
       }).toBe(90);
@@ -74,7 +74,7 @@ describe('when the sources misbehave', () => {
     expectWithinBudget();
 
     exchange.command({ type: 'clearFault' });
-    await eventually(catalogueAge).toBe(0);
+    await waitUntil(catalogueAge).toBe(0);
   });
 
   it('keeps no reader waiting on a source that hangs', async () => {
@@ -123,7 +123,7 @@ describe('after a restart', () => {
   const FROM_THE_STORE = EVERY_CALL.filter(([name]) => !/events|lookup|depth|trades|history/.test(name));
 
   async function runAndStop() {
-    const env = { DATA_DIR: await temporaryFolder() };
+    const env = { DATA_DIR: await createTemporaryDirectory() };
     const rig = await startRig({ env });
     const answers = await readAll(rig, FROM_THE_STORE);
     await rig.server.close();

@@ -25,14 +25,14 @@ export const RESTLESS = {
   retryAfter: 20,
 };
 
-export const eventually = (read) => expect.poll(read, { timeout: 45 * SECOND });
+export const waitUntil = (read) => expect.poll(read, { timeout: 45 * SECOND });
 
 export const idsOf = (items) => items.map(({ id }) => id);
 
-export async function temporaryFolder() {
-  const folder = await mkdtemp(join(tmpdir(), 'foreword-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
-  return folder;
+export async function createTemporaryDirectory() {
+  const directory = await mkdtemp(join(tmpdir(), 'foreword-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  return directory;
 }
 
 export function readerOf(url) {
@@ -64,7 +64,12 @@ export async function startRig({ stock, env, pace, before = () => {}, cold = fal
   onTestFinished(exchange.close);
   before(exchange);
 
-  const defaults = { PORT: '0', LOG_LEVEL: 'silent', RATE_LIMIT: '1000000', DATA_DIR: await temporaryFolder() };
+  const defaults = {
+    PORT: '0',
+    LOG_LEVEL: 'silent',
+    RATE_LIMIT: '1000000',
+    DATA_DIR: await createTemporaryDirectory(),
+  };
   const server = await startServer({
     settings: readSettings({ ...exchange.env, ...defaults, ...env }),
     clock,

@@ -27,6 +27,7 @@ type Line =
   | { times: 'crawledAt' | 'sweptAt'; source: SourceName; at: number };
 
 export const snapshotPath = (dataDir: string) => join(dataDir, 'catalogue.ndjson.gz');
+export const getDraftPath = (dataDir: string) => `${snapshotPath(dataDir)}.draft`;
 
 const toText = <Item extends { packed: Uint8Array }>(item: Item) => ({
   ...item,
@@ -56,7 +57,7 @@ function* textOf(store: Store) {
 
 /** Streams into a draft and renames it once it is on disk, so a crash leaves the previous snapshot whole. */
 export async function saveSnapshot(store: Store, dataDir: string, signal?: AbortSignal) {
-  const draft = `${snapshotPath(dataDir)}.draft`;
+  const draft = getDraftPath(dataDir);
   await mkdir(dataDir, { recursive: true });
   const gzip = createGzip({ level: constants.Z_BEST_SPEED });
   await pipeline(textOf(store), gzip, createWriteStream(draft, { flush: true }), { signal });
