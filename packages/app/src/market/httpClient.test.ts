@@ -29,7 +29,7 @@ it('returns a valid answer', async () => {
 
 it.each([
   ['depth', { id: 'kalshi:A/B?#%' }, '/questions/kalshi%3AA%2FB%3F%23%25/depth'],
-  ['search', { q: 'S&P 500+', category: undefined }, '/search?q=S%26P+500%2B'],
+  ['search', { q: 'S&P 500+', category: undefined }, '/search?q=S%26P%20500%2B'],
 ])('encodes the input of %s', async (name, input, expectedUrl) => {
   respondWith(400, API_ERROR);
   const [[request]] = await Promise.all([once(server, 'request'), client(name, input).catch(() => {})]);
