@@ -49,8 +49,9 @@ function MeasuredRows({ width, top, ...props }: LadderRowsProps & { width: numbe
     () => selection.get(),
     (key, previousKey) => {
       const origin = findCellOrigin(grid, key);
-      // The reaction also runs when a refresh replaces `grid`, and a refresh must keep the scroll offset.
-      if (!shouldScrollToSelection || !origin || key === previousKey) return;
+      // A refresh must keep the scroll offset. It reruns this with the same key, or replaces a key that has gone.
+      const isRefresh = key === previousKey || (previousKey !== null && !findCellOrigin(grid, previousKey));
+      if (!shouldScrollToSelection || !origin || isRefresh) return;
       const rowTop = top + origin.y;
       const offset = clamp(scrollOffset.get(), rowTop + rowHeight - viewportHeight.get(), rowTop);
       if (offset !== scrollOffset.get()) scrollTo(scrollRef, 0, offset, true);
