@@ -33,11 +33,18 @@ export async function searchProgrammes(page, query) {
   await page.getByRole('searchbox').fill(query);
 }
 
+/** Runs in the page. Unlike a wheel event it takes effect at once, so a slow machine cannot scroll past a row. */
+function scrollListDown() {
+  const elements = document.elementsFromPoint(innerWidth / 2, innerHeight / 2);
+  elements.find((element) => getComputedStyle(element).overflowY === 'auto').scrollTop += 500;
+}
+
 /** Scrolls the list in view until `locator` is on the screen. A virtual list mounts it only then. */
 export async function scrollUntilVisible(page, locator) {
-  await page.mouse.move(200, 500);
   await expect(async () => {
-    await page.mouse.wheel(0, 500);
+    if (await locator.isVisible()) await locator.scrollIntoViewIfNeeded();
+    else await page.evaluate(scrollListDown);
+    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
     await expect(locator).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
 }
