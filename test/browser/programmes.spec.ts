@@ -1,3 +1,6 @@
+import { range } from 'es-toolkit';
+
+import { MINUTE, toInstant } from '@foreword/domain/time';
 import { QUESTIONS } from '../../dev/market/samples';
 import { expect, test } from './support/fixtures';
 import {
@@ -8,6 +11,7 @@ import {
   scrollUntilVisible,
   searchProgrammes,
   selectOption,
+  setOffline,
 } from './support/market';
 import { openTab, tap } from './support/steps';
 
@@ -61,6 +65,49 @@ test('a search with no match in its category offers every category', async ({ pa
   await expect(page.getByText('Nothing matches “football”')).toBeVisible();
   await tap(page, 'Show every category');
   await expect(getButtons(page, /Pro football champion\?/)).toBeVisible();
+});
+
+test.describe('a list of six pages', () => {
+  /** Serves `pageSizes[index]` series on each page, titled by their page and position. */
+  const serveSeriesPages = (page, pageSizes) =>
+    page.route(/\/api\/series/, (route) => {
+      const index = Number(new URL(route.request().url()).searchParams.get('cursor'));
+      const fetchedAt = toInstant(Date.now());
+      const items = range(pageSizes[index]).map((position) => ({
+        id: `kalshi:S-${index}-${position}`,
+        title: `Page ${index} series ${position}`,
+        source: 'primary',
+        category: 'Sport',
+        openEventCount: 0,
+        volume24h: 0,
+        fetchedAt,
+      }));
+      const nextCursor = index + 1 < pageSizes.length ? String(index + 1) : null;
+      return route.fulfill({ json: { items, nextCursor, fetchedAt } });
+    });
+
+  test('refreshes automatically again once it is back at the top', async ({ page }) => {
+    await page.clock.install();
+    await serveSeriesPages(page, [10, 10, 10, 10, 10, 10]);
+    await openTab(page, 'Programmes');
+    await scrollUntilVisible(page, getButtons(page, /^Page 5 series 0/));
+    await openTab(page, 'Programmes');
+    await expect(getButtons(page, /^Page 0 series 0/)).toBeInViewport();
+
+    const request = page.waitForRequest(/\/api\/series/);
+    await page.clock.fastForward(5 * MINUTE);
+    expect((await request).url()).not.toContain('cursor');
+  });
+
+  test('keeps the rows in view at the top when its first pages are nearly empty', async ({ page }) => {
+    await serveSeriesPages(page, [1, 1, 1, 1, 30, 30]);
+    await openTab(page, 'Programmes');
+    await scrollUntilVisible(page, getButtons(page, /^Page 5 series 20/));
+    await setOffline(page, true);
+    await openTab(page, 'Programmes');
+    await expect(getButtons(page, /^Page 0 series 0/)).toBeInViewport();
+    await expect(getButtons(page, /^Page 4 series 0/)).toBeInViewport();
+  });
 });
 
 test('a render error in one screen leaves the others usable', async ({ page, quietConsole }) => {

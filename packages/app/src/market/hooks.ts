@@ -11,6 +11,8 @@ import { identity, pick, uniqBy } from 'es-toolkit';
 import { HOUR } from '@foreword/domain/time';
 import { useServices } from '../services/context';
 import { isKind } from './failures';
+import { canTruncate } from './pages';
+import { truncateLists } from './refresh';
 
 export type Trouble = 'offline' | 'failed' | 'notFound';
 
@@ -35,6 +37,8 @@ export interface PagedView<Item> extends MarketView<Item[]> {
   isLoadingMore: boolean;
   /** Safe to call at any time, and as often as a list likes. */
   loadMore: () => void;
+  /** Drops the pages past the page limit, so that the list refreshes automatically again. */
+  truncatePages: () => void;
 }
 
 interface MarketOptions {
@@ -99,8 +103,9 @@ export function useMarketPages<Name extends PagedCall>(
   input: PagedInput<Name>,
   options?: MarketOptions,
 ): PagedView<ItemOf<Name>> {
-  const { queries } = useServices().market;
-  const result = useInfiniteQuery({ ...queries.paged(name, input), ...useObserverOptions(options) });
+  const { queries, queryClient } = useServices().market;
+  const queryOptions = queries.paged(name, input);
+  const result = useInfiniteQuery({ ...queryOptions, ...useObserverOptions(options) });
   const { hasNextPage: hasMore, isFetchingNextPage: isLoadingMore, fetchNextPage } = result;
   const view = useMarketView(result, ({ pages }) => pages[0]?.fetchedAt);
   const pages = view.data?.pages;
@@ -121,7 +126,11 @@ export function useMarketPages<Name extends PagedCall>(
     });
   }, [hasMore, fetchNextPage, pageCount]);
 
-  return { ...view, data: items, pageSizes, hasMore, isLoadingMore, loadMore };
+  function truncatePages() {
+    if (canTruncate(pageSizes)) truncateLists(queryClient, { queryKey: queryOptions.queryKey, exact: true });
+  }
+
+  return { ...view, data: items, pageSizes, hasMore, isLoadingMore, loadMore, truncatePages };
 }
 
 /** Starts from whatever a list has already brought, and asks the server each time its screen comes into view. */

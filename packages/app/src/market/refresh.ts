@@ -28,8 +28,8 @@ export async function refreshQueries(queryClient: QueryClient) {
 }
 
 /** Truncates lists to the page limit, which makes them refresh again. */
-export function truncateLists(queryClient: QueryClient, type: 'active' | 'all') {
-  for (const query of queryClient.getQueryCache().findAll({ type, predicate: exceedsPageLimit })) {
+export function truncateLists(queryClient: QueryClient, filters?: QueryFilters) {
+  for (const query of queryClient.getQueryCache().findAll({ ...filters, predicate: exceedsPageLimit })) {
     // A next page still in flight would restore the dropped pages.
     void query.cancel({ revert: true });
     // Unlike `setQueryData`, this keeps `dataUpdatedAt`.

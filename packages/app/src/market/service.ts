@@ -77,7 +77,7 @@ export function createMarketService(
       preferences.$values.listen((current, previous) => {
         const hasServerChanged = current.serverAddress !== previous?.serverAddress;
         // One server's cursors mean nothing to another.
-        if (hasServerChanged) truncateLists(queryClient, 'all');
+        if (hasServerChanged) truncateLists(queryClient);
         // React Query reads `refetchInterval` again only when a query updates.
         if (hasServerChanged || current.refreshMinutes !== previous.refreshMinutes) void refreshQueries(queryClient);
       });
@@ -93,7 +93,7 @@ export function createMarketService(
 
     /** Asks again for everything that is being watched. Resolves after the first attempt, however that ends. */
     refresh: () => {
-      truncateLists(queryClient, 'active');
+      truncateLists(queryClient, { type: 'active' });
       return refreshQueries(queryClient);
     },
 

@@ -8,7 +8,6 @@ import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 
-import { useServices } from '../../services/context';
 import { strings } from '../../strings';
 import { space } from '../../theme';
 import { Overline } from '../../ui/headings';
@@ -18,7 +17,6 @@ import { EndOfPage } from '../../ui/Screen';
 import { SkeletonRows } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { truncateLists } from '../refresh';
 import { PullToRefresh } from './refreshing';
 
 /** Otherwise the list would follow a row that a refresh has ranked elsewhere, and hide new rows above its top. */
@@ -33,7 +31,6 @@ interface MarketListProps<Item> extends FlashListProps<Item> {
 
 /** A list of market data that can be pulled to refresh, and loads its next page before the reader gets there. */
 export function MarketList<Item>({ pages, scrollResetKey, ...props }: MarketListProps<Item>) {
-  const { queryClient } = useServices().market;
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
@@ -46,7 +43,7 @@ export function MarketList<Item>({ pages, scrollResetKey, ...props }: MarketList
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      onStartReached={pages && (() => truncateLists(queryClient, 'active'))}
+      onStartReached={pages?.truncatePages}
       onEndReached={useNextPageRequest(pages)}
       onEndReachedThreshold={1}
       ListFooterComponent={pages?.hasMore ? <NextPage hasFailed={pages.trouble !== undefined} /> : EndOfPage}
