@@ -1,5 +1,7 @@
 import type { Score } from './scores';
 
+import { sumBy } from 'es-toolkit';
+
 import { WEIGHT_FACTORS } from '../dossier';
 
 /** A Brier score of 1, in the squared points that errors are summed in. */
@@ -18,28 +20,58 @@ export interface Figures {
 
 export const ratio = (part: number, whole: number): number | null => (whole === 0 ? null : part / whole);
 
-export function figuresOf(scores: Score[]): Figures {
-  let [calls, right, weights, callWeight, rightWeight, errors, squaredErrors] = [0, 0, 0, 0, 0, 0, 0];
-  for (const { weight, error, isRight } of scores) {
-    weights += weight;
-    errors += weight * error;
-    squaredErrors += weight * error * error;
+const createGroup = () => ({
+  scores: [] as Score[],
+  callCount: 0,
+  rightCount: 0,
+  weight: 0,
+  callWeight: 0,
+  rightWeight: 0,
+  weightedError: 0,
+  weightedSquaredError: 0,
+});
+type Group = ReturnType<typeof createGroup>;
+
+/** Groups and sums in one pass, because revisiting each group's scattered scores costs more than the arithmetic. */
+export function groupScores<Key>(scores: Score[], getKey: (score: Score) => Key): Map<Key, Group> {
+  const groups = new Map<Key, Group>();
+  for (const score of scores) {
+    const key = getKey(score);
+    let group = groups.get(key);
+    if (!group) {
+      group = createGroup();
+      groups.set(key, group);
+    }
+
+    const { weight, error, isRight } = score;
+    group.scores.push(score);
+    group.weight += weight;
+    group.weightedError += weight * error;
+    group.weightedSquaredError += weight * error * error;
     if (isRight !== null) {
-      calls++;
-      callWeight += weight;
+      group.callCount++;
+      group.callWeight += weight;
     }
     if (isRight) {
-      right++;
-      rightWeight += weight;
+      group.rightCount++;
+      group.rightWeight += weight;
     }
   }
+  return groups;
+}
+
+/** The figures of the groups named by `keys`, taken together. */
+export function computeFigures<Key>(groups: Map<Key, Group>, keys: readonly Key[]): Figures {
+  const selected = keys.flatMap((key) => groups.get(key) ?? []);
+  const sumField = (field: Exclude<keyof Group, 'scores'>) => sumBy(selected, (group) => group[field]);
+  const weight = sumField('weight');
   return {
-    scores,
-    calls,
-    right,
-    weightSum: weights * WEIGHT_FACTORS.minor,
-    averageError: ratio(errors, 100 * weights),
-    callsRight: ratio(rightWeight, callWeight),
-    brier: ratio(squaredErrors, WORST_BRIER * weights),
+    scores: ([] as Score[]).concat(...selected.map(({ scores }) => scores)),
+    calls: sumField('callCount'),
+    right: sumField('rightCount'),
+    weightSum: weight * WEIGHT_FACTORS.minor,
+    averageError: ratio(sumField('weightedError'), 100 * weight),
+    callsRight: ratio(sumField('rightWeight'), sumField('callWeight')),
+    brier: ratio(sumField('weightedSquaredError'), WORST_BRIER * weight),
   };
 }
