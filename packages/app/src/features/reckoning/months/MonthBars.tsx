@@ -2,15 +2,15 @@ import type { MonthFigures } from '@foreword/domain/reckoning';
 import type { SharedValue } from 'react-native-reanimated';
 import type { MonthColumns } from './geometry';
 
-import { Group, RoundedRect } from '@shopify/react-native-skia';
+import { Group, Rect, RoundedRect } from '@shopify/react-native-skia';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { useChartContext } from '../../../charts/chartContext';
 import { AXIS_GAP } from '../../../charts/geometry/frame';
-import { Grid } from '../../../charts/layers/axes';
 import { Label } from '../../../charts/layers/Label';
 import { formatCompact, formatScore } from '../../../format/numbers';
 import { strings } from '../../../strings';
+import { size } from '../../../theme';
 import { createHeightScale } from './geometry';
 import { formatAxisMonth } from './wording';
 
@@ -41,7 +41,7 @@ export function MonthBars({ months, columns: { columnWidth }, scrollX }: MonthLa
 
   return (
     <>
-      <Grid plot={plot} ticks={[{ position: plot.bottom, label: '' }]} />
+      <Rect x={0} y={plot.bottom} width={width} height={size.hairline} color={colours.line} />
       <Group transform={transform}>
         {months.map(({ month, averageError, scores }, index) => {
           const x = (index + 0.5) * columnWidth;
