@@ -19,7 +19,15 @@ export function TabHeader({ title, subtitle, children }: PropsWithChildren<{ tit
   return (
     <Row gap="none" style={styles.tab}>
       <Column fill>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.2} numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={1.2}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          // Without a minimum, iOS shrinks text with a fixed line height to 4 points if its frame rounds down.
+          minimumFontScale={0.7}
+        >
           {title}
         </Text>
         <Text variant="caption" tone="muted">
