@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 import { expectTiles, getSection } from './support/reckoning';
 import { openTab, tap } from './support/steps';
 
-const PAYROLLS = /payrolls above 100,000\?/;
+const SNOW = /Snow in Central Park this weekend\?/;
 
 async function writeFromLobby(page, title, content) {
   await openTab(page, 'Lobby');
@@ -46,19 +46,19 @@ for (const { weight, ...expected } of [
   const title = `a ${weight.toLowerCase()} error of 0.8 and a major one of 0.3 average ${expected.averageError}`;
   test(`acceptance check 10: ${title}`, async ({ page, standIn }) => {
     await writeFromLobby(page, FED, { reading: 80, weight });
-    await writeFromLobby(page, PAYROLLS, { reading: 30, weight: 'Major' });
-    await settleAndRefresh(page, standIn, { [QUESTIONS.fedCut]: 'no', [QUESTIONS.payrolls]: 'no' });
+    await writeFromLobby(page, SNOW, { reading: 30, weight: 'Major' });
+    await settleAndRefresh(page, standIn, { [QUESTIONS.fedCut]: 'no', [QUESTIONS.biggestMove]: 'no' });
     await expectTiles(page, { scored: 2, ...expected });
   });
 }
 
 test('acceptance check 11: a reading of 50 counts in the error and not in calls right', async ({ page, standIn }) => {
   await writeFromLobby(page, FED, { reading: 50 });
-  await writeFromLobby(page, PAYROLLS, { reading: 70 });
+  await writeFromLobby(page, SNOW, { reading: 70 });
 
   await settleAndRefresh(page, standIn, { [QUESTIONS.fedCut]: 'yes' });
   await expectTiles(page, { scored: 1, callsRight: '–', averageError: '0.50' });
 
-  await settleAndRefresh(page, standIn, { [QUESTIONS.payrolls]: 'yes' });
+  await settleAndRefresh(page, standIn, { [QUESTIONS.biggestMove]: 'yes' });
   await expectTiles(page, { scored: 2, callsRight: '100%', averageError: '0.40' });
 });
