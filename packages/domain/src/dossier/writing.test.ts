@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { aDossier, NOW, revised, settled } from '../../../../dev/record/builders';
+import { aDossier, aQuestion, NOW, revised, settled } from '../../../../dev/record/builders';
 import { DAY, HOUR, toInstant } from '../time';
 import { comparablePrice, latestRevision } from './revisions';
+import { withQuestion } from './settlement';
 import { amendDossier, ForecastLocked } from './writing';
 
 const FORECAST_CHANGES = [{ reading: 71 }, { conviction: 5 }, { weight: 'major' }, { counterpoint: 'A strike.' }];
@@ -37,6 +38,38 @@ describe('a save', () => {
   });
 });
 
+it('never dates a save before the previous one when the clock is set back by minutes', () => {
+  const dossier = revised(aDossier(), { reading: 80, at: NOW + HOUR });
+  expect(revised(dossier, { reading: 99, at: NOW }).updatedAt).toBe(dossier.updatedAt);
+});
+
+describe('a save after one that was dated in the future', () => {
+  const futureDatedDossier = revised(aDossier(), { thesis: 'Saved with a wrong clock.', at: NOW + 365 * DAY });
+
+  it('takes the clock’s time if a fresh record confirms it', () => {
+    expect(latestRevision(revised(futureDatedDossier, { reading: 80, at: NOW + DAY }))).toMatchObject({
+      savedAt: toInstant(NOW + DAY),
+      market: { ageMs: 0 },
+    });
+  });
+
+  it.each([
+    ['no record', undefined],
+    ['an old record', { status: 'open', yesPrice: 62, fetchedAt: toInstant(NOW) }],
+  ])('does not precede it if there is %s to confirm the clock', (_description, market) => {
+    const content = { ...futureDatedDossier, ...latestRevision(futureDatedDossier), reading: 80 };
+    const dossier = amendDossier(futureDatedDossier, { content, market, now: NOW + HOUR + 1 });
+    expect(latestRevision(dossier).savedAt).toBe(futureDatedDossier.updatedAt);
+  });
+});
+
+it('never dates a save before the dossier’s own record of the question, even with the cache cleared', () => {
+  const fetchedAt = toInstant(NOW + 9 * DAY);
+  const dossier = withQuestion(aDossier(), aQuestion({ status: 'closed', closeTime: fetchedAt, fetchedAt }), NOW);
+  const content = { ...dossier, ...latestRevision(dossier), reading: 99 };
+  expect(amendDossier(dossier, { content, market: undefined, now: NOW }).updatedAt).toBe(fetchedAt);
+});
+
 function amendedOn(market) {
   const dossier = aDossier();
   return amendDossier(dossier, { content: { ...dossier, ...latestRevision(dossier), reading: 99 }, market, now: NOW });
@@ -48,6 +81,11 @@ describe('the price that a reading is measured against', () => {
   it('follows the reading, and nothing else', () => {
     expect(priceOf(revised(aDossier(), { counterpoint: 'A typo mended.', price: 90 }))).toBe(62);
     expect(priceOf(revised(aDossier(), { reading: 80, price: 90 }))).toBe(90);
+  });
+
+  it('stays absent when an unpriced reading is saved again unchanged', () => {
+    const unpriced = aDossier({ question: { yesPrice: null } });
+    expect(priceOf(revised(unpriced, { conviction: 5, price: 90 }))).toBeNull();
   });
 
   it('is compared up to an hour old; older, it is kept with its age', () => {

@@ -1,10 +1,11 @@
 import type { Question } from '../market';
+import type { Instant } from '../time';
 import type { Dossier, Revision, Subject } from './records';
 import type { ValidEntry } from './validation';
 
 import { pick } from 'es-toolkit';
 
-import { toInstant } from '../time';
+import { DAY, HOUR, toInstant } from '../time';
 import { subjectOf } from './records';
 import { latestRevision } from './revisions';
 
@@ -21,9 +22,15 @@ export interface Save {
   now: number;
 }
 
-/** A phone's clock can be slow or set back, but a save cannot precede the record or the save that it followed. */
-const timeOf = ({ now, market }: Save, earliest: string): number =>
-  Math.max(now, Date.parse(earliest), market ? Date.parse(market.fetchedAt) : now);
+/** The device clock can be slow or set back, so a save never precedes the newest record or `previousSaveAt`. */
+function getSaveTime({ now, market }: Save, question: Subject, previousSaveAt?: Instant): number {
+  const recordTime = Math.max(Date.parse(question.fetchedAt), market ? Date.parse(market.fetchedAt) : 0);
+  const previousTime = previousSaveAt ? Date.parse(previousSaveAt) : 0;
+  // Without this exception, one save on a clock set far ahead would date every later revision after the close.
+  const isClockConfirmed = Math.abs(now - recordTime) <= HOUR;
+  const isPreviousTimeWrong = isClockConfirmed && previousTime - now > DAY;
+  return Math.max(now, recordTime, isPreviousTimeWrong ? 0 : previousTime);
+}
 
 /** The price in `market` with its age at `time`. Null if there is no record or no price. */
 export const takePriceSnapshot = (market: Save['market'], time: number): Revision['market'] =>
@@ -40,7 +47,7 @@ function revise({ content, market }: Save, time: number, previous?: Revision): R
 
 export function openDossier(id: string, question: Subject, save: Save): Dossier {
   if (save.market?.status === 'settled') throw new ForecastLocked('A settled question takes no new dossier.');
-  const time = timeOf(save, question.fetchedAt);
+  const time = getSaveTime(save, question);
   return {
     id,
     question: subjectOf(question),
@@ -64,7 +71,7 @@ export function amendDossier(dossier: Dossier, save: Save): Dossier {
   const isLocked = dossier.counterpointLockedAt !== null || save.market?.status === 'settled';
   if (isRevised && isLocked) throw new ForecastLocked('The forecast locked when its question settled.');
 
-  const time = timeOf(save, dossier.updatedAt);
+  const time = getSaveTime(save, dossier.question, dossier.updatedAt);
   return {
     ...dossier,
     ...pick(save.content, NOTE_FIELDS),
