@@ -83,6 +83,30 @@ describe('the draft', () => {
   });
 });
 
+describe('flushing the draft', () => {
+  it('stores a pending change without waiting for the interval', async () => {
+    const { writer, edit, getDraftEntry } = await openEditor();
+    edit({ reading: '71' });
+    await vi.advanceTimersByTimeAsync(0);
+    edit({ reading: '72' });
+    writer.flushDraft();
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(getDraftEntry().reading).toBe('72');
+  });
+
+  it('retries a write that failed', async () => {
+    const { phone, writer, edit, getDraftEntry } = await openEditor();
+    vi.spyOn(phone.storage, 'setMany').mockRejectedValueOnce(new DiskFull());
+    edit({ reading: '71' });
+    await vi.runAllTimersAsync();
+    writer.flushDraft();
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(getDraftEntry()?.reading).toBe('71');
+  });
+});
+
 it('does not count a blank citation as a change', async () => {
   const { writer, edit } = await openEditor();
   edit({ citations: [{ id: crypto.randomUUID(), title: ' ', url: '', note: '' }] });
@@ -96,6 +120,15 @@ it('does not rewrite a dossier that has no changes', async () => {
 
   expect(await writer.saveDossier(question)).toBe(true);
   expect(store.get(question.id)).toBe(savedDossier);
+});
+
+it('saves changes that were kept as a draft a moment earlier', async () => {
+  const { store, writer, edit } = await openEditor();
+  await store.save(question, baseEntry, question);
+  edit({ thesis: 'One more thought.' });
+  await Promise.all([writer.keepDraft(), writer.saveDossier(question)]);
+
+  expect(store.get(question.id).thesis).toBe('One more thought.');
 });
 
 describe('a failed save', () => {

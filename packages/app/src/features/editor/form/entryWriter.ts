@@ -64,6 +64,12 @@ export function createEntryWriter(dossiers: DossierStore, options: EntryWriterOp
 
   const scheduleDraftSync = throttle(() => void syncDraft(), DRAFT_SYNC_INTERVAL_MS);
 
+  /** Starts a pending sync now, or retries one after a failed write. */
+  function flushDraft() {
+    if ($errorMessage.get() !== undefined) scheduleDraftSync();
+    scheduleDraftSync.flush();
+  }
+
   function finishEditing(write: (entry: Entry) => Promise<unknown>) {
     // A pending sync that ran after `write` would clear its error message.
     scheduleDraftSync.flush();
@@ -76,7 +82,7 @@ export function createEntryWriter(dossiers: DossierStore, options: EntryWriterOp
   const saveDossier = (question: Question | undefined) =>
     finishEditing(async (entry) => {
       // Storing an unchanged dossier would only move its `updatedAt`, and with it the order of the list.
-      const isAlreadyStored = dossiers.get(subject.id) !== undefined && !hasUnsavedChanges();
+      const isAlreadyStored = dossiers.get(subject.id) !== undefined && !finalEntry && !hasUnsavedChanges();
       await (isAlreadyStored ? dossiers.discardDraft(subject.id) : dossiers.save(subject, entry, question));
     });
 
@@ -86,6 +92,7 @@ export function createEntryWriter(dossiers: DossierStore, options: EntryWriterOp
     isFinished: () => finalEntry !== undefined,
     syncDraft,
     scheduleDraftSync,
+    flushDraft,
 
     saveDossier,
     keepDraft: () => finishEditing((entry) => dossiers.saveDraft(subject, entry)),
