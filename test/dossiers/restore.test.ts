@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { entryOf } from '@foreword/domain/dossier';
+import { blankEntry, entryOf, ForecastLocked } from '@foreword/domain/dossier';
 import { DAY, toInstant } from '@foreword/domain/time';
 import { aDossier, NOW, revised, settled } from '../../dev/record/builders';
 import { launchMemoryDevice } from '../../dev/record/memoryDevice';
@@ -105,6 +105,71 @@ describe('a conflict', () => {
     await device.restore(backup, chooseFileForAll);
     expect(await readStoredState(device)).toEqual(await readStoredState(original));
   });
+});
+
+describe('a file’s dossier that was exported before the phone learnt the result', () => {
+  const questionId = ferry.question.id;
+  const settledFerry = settled(revised(ferry, { reading: 5 }), 'no');
+
+  async function restoreOverSettledDossier() {
+    const device = await launchWith({ dossiers: [settledFerry], tags });
+    await device.restore(backup, chooseFileForAll);
+    return device.store;
+  }
+
+  it('brings its own forecast and takes the phone’s result', async () => {
+    const store = await restoreOverSettledDossier();
+    expect(store.get(questionId)).toMatchObject({ revisions: ferry.revisions, settlement: settledFerry.settlement });
+  });
+
+  it('does not unlock the forecast', async () => {
+    const store = await restoreOverSettledDossier();
+    await expect(store.save(ferry.question, { ...entryOf(ferry, []), reading: '0' })).rejects.toThrow(ForecastLocked);
+  });
+});
+
+describe('a draft that predates the restored dossier', () => {
+  const { question } = ferry;
+
+  async function restoreAndSaveDraft(device) {
+    await device.restore(backup, chooseFileForAll);
+    const { store } = await launchMemoryDevice(device);
+    return store.save(question, store.getDraft(question.id).entry);
+  }
+
+  it('adds to that dossier when it is saved, and deletes nothing of it', async () => {
+    const device = await launchMemoryDevice();
+    const typedText = { thesis: 'The crew is hired.', counterpoint: 'A strike.' };
+    await device.store.saveDraft(question, { ...blankEntry(question, NOW), ...typedText });
+
+    expect(await restoreAndSaveDraft(device)).toMatchObject({
+      revisions: [ferry.revisions[0], { reading: 70, counterpoint: 'A strike.' }],
+      thesis: `${ferry.thesis}\n\nThe crew is hired.`,
+      citations: ferry.citations,
+      tagIds: ferry.tagIds,
+      clippings: ferry.clippings,
+    });
+  });
+
+  it('does not bring back the dossier that the restore replaced', async () => {
+    const phoneFerry = aDossier({ reading: 5, thesis: 'The engines are not fitted.' });
+    const device = await launchWith({ dossiers: [phoneFerry] });
+    await device.store.saveDraft(question, { ...entryOf(phoneFerry, []), horizon: '2028-01-01' });
+
+    expect(await restoreAndSaveDraft(device)).toEqual({ ...ferry, horizon: '2028-01-01' });
+  });
+});
+
+it.each([
+  ['blank', ''],
+  ['untrimmed', ' A strike.\r\n'],
+  ['over the limit', 'x'.repeat(20_001)],
+])('notes can be saved on a restored dossier whose locked counterpoint is %s', async (_description, counterpoint) => {
+  const dossier = settled(aDossier({ counterpoint }), 'yes');
+  const { store } = await launchWith({ dossiers: [dossier] });
+
+  const savedDossier = await store.save(dossier.question, { ...entryOf(dossier, []), thesis: 'A later note.' });
+  expect(savedDossier).toMatchObject({ thesis: 'A later note.', revisions: dossier.revisions });
 });
 
 describe('a JSON export', () => {

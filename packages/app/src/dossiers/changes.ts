@@ -33,7 +33,7 @@ function resolveTags(shelf: Shelf, names: string[]): { tags: Tag[]; created: Tag
 export async function save(desk: Desk, question: Subject, entry: Entry, market: Question | undefined) {
   const { shelf, clippingFiles, now } = desk;
   const saved = shelf.dossiers.get(question.id);
-  const { tags: names, ...fields } = entryRules(now, saved?.horizon).parse(entry);
+  const { tags: names, ...fields } = entryRules(now, saved).parse(entry);
   const { tags, created } = resolveTags(shelf, names);
   const content = {
     ...fields,
@@ -53,7 +53,7 @@ export async function save(desk: Desk, question: Subject, entry: Entry, market: 
 export async function saveDraft({ shelf, clippingFiles, now }: Desk, question: Subject, entry: Entry) {
   const clippings = clippingFiles.present(question.id, entry.clippings);
   await shelf.write({
-    draft: { question: subjectOf(question), entry: { ...entry, clippings }, updatedAt: toInstant(now) },
+    drafts: [{ question: subjectOf(question), entry: { ...entry, clippings }, updatedAt: toInstant(now) }],
   });
 }
 
@@ -101,7 +101,7 @@ async function replaceTagInDrafts(shelf: Shelf, oldName: string, newNames: strin
   const isOldName = (name: string) => tagIdentity(name) === tagIdentity(oldName);
   for (const draft of shelf.drafts.all().filter(({ entry }) => entry.tags.some(isOldName))) {
     const tags = draft.entry.tags.flatMap((name) => (isOldName(name) ? newNames : name));
-    await shelf.write({ draft: { ...draft, entry: { ...draft.entry, tags: uniqBy(tags, tagIdentity) } } });
+    await shelf.write({ drafts: [{ ...draft, entry: { ...draft.entry, tags: uniqBy(tags, tagIdentity) } }] });
   }
 }
 

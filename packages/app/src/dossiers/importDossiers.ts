@@ -1,11 +1,14 @@
-import type { Clipping, Dossier, Tag } from '@foreword/domain/dossier';
+import type { Clipping, Dossier, Draft, Tag } from '@foreword/domain/dossier';
 import type { OnProgress } from '../ports/files';
 import type { Desk } from './changes';
 import type { PhotoFiles } from './storage/clippingFiles';
+import type { Shelf } from './storage/shelf';
 
 import { v4 as uuid } from 'uuid';
 
+import { blankEntry, entryOf, keepKnownResult } from '@foreword/domain/dossier';
 import { mergeTags } from './mergeTags';
+import { rebaseEntry } from './rebaseEntry';
 
 interface DossierImport {
   dossiers: Dossier[];
@@ -13,6 +16,21 @@ interface DossierImport {
   tags: Tag[];
   /** Files in `scratch`, by clipping id. */
   photos: Map<string, PhotoFiles>;
+}
+
+/** The drafts on the questions of `dossiers`, rebased onto them. Call it before `dossiers` and `newTags` are stored. */
+function rebaseDrafts(shelf: Shelf, dossiers: Dossier[], newTags: Tag[]): Draft[] {
+  const tagNamesById = new Map([...shelf.tags.all(), ...newTags].map(({ id, name }) => [id, name]));
+  const getTagNames = ({ tagIds }: Dossier) => tagIds.flatMap((id) => tagNamesById.get(id) ?? []);
+  const toEntry = (dossier: Dossier) => entryOf(dossier, getTagNames(dossier));
+
+  return dossiers.flatMap((dossier) => {
+    const draft = shelf.drafts.get(dossier.question.id);
+    if (!draft) return [];
+    const replaced = shelf.dossiers.get(dossier.question.id);
+    const oldBase = replaced ? toEntry(replaced) : blankEntry(draft.question, Date.parse(draft.updatedAt));
+    return { ...draft, entry: rebaseEntry({ draft: draft.entry, oldBase, newBase: toEntry(dossier) }) };
+  });
 }
 
 /**
@@ -52,9 +70,10 @@ export async function importDossiers({ shelf, clippingFiles }: Desk, imported: D
       for (const clipping of dossier.clippings) {
         clippings.push(...(await importClipping(dossier.question.id, clipping)));
       }
-      dossiers.push({ ...dossier, clippings, tagIds: toLocalTagIds(dossier.tagIds) });
+      const replaced = shelf.dossiers.get(dossier.question.id);
+      dossiers.push({ ...keepKnownResult(dossier, replaced), clippings, tagIds: toLocalTagIds(dossier.tagIds) });
     }
-    await shelf.write({ tags: newTags, dossiers }, reportProgress);
+    await shelf.write({ tags: newTags, dossiers, drafts: rebaseDrafts(shelf, dossiers, newTags) }, reportProgress);
   } finally {
     await clippingFiles.removeUnused(imported.dossiers.map(({ question }) => question.id));
   }

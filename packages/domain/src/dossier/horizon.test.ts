@@ -17,7 +17,8 @@ describe.each([
   const local = (time) => Date.parse(`${time}${offset}`);
   const firstMinute = local('2027-01-07T00:00');
   const lastMinute = local('2027-01-07T23:59');
-  const accepts = (horizon, now, saved) => entryRules(now, saved).safeParse(anEntry({ horizon })).success;
+  const accepts = (horizon, now, savedHorizon) =>
+    entryRules(now, { horizon: savedHorizon }).safeParse(anEntry({ horizon })).success;
   const startsAt = (closeTime) => blankEntry(aQuestion({ closeTime }), lastMinute).horizon;
 
   it.each([firstMinute, lastMinute])('may be today but not yesterday, at either end of the day', (now) => {
@@ -33,7 +34,7 @@ describe.each([
   it('starts on the day that the question closes for the reader', () => {
     expect(startsAt(new Date(local('2027-02-01T00:10')).toISOString())).toBe('2027-02-01');
     expect(startsAt(new Date(local('2027-02-01T23:50')).toISOString())).toBe('2027-02-01');
-    expect(startsAt(new Date(local('2029-01-07T12:00')).toISOString())).toBe('2029-01-07');
+    expect(startsAt(new Date(local('2029-01-07T23:59')).toISOString())).toBe('2029-01-07');
   });
 
   it.each([null, '2026-12-01T00:00:00.000Z', '2029-01-10T00:00:00.000Z'])(

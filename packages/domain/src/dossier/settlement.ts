@@ -1,7 +1,7 @@
 import type { Question } from '../market';
 import type { Dossier } from './records';
 
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
 import { DAY, toInstant } from '../time';
 
@@ -65,6 +65,17 @@ export function withQuestionMissing(dossier: Dossier, now: number): Dossier {
   if (!settlement) return dossier.unlisted ? dossier : { ...dossier, unlisted: true };
   if (settlement.final || !isPastCorrection(settlement.settledAt, now)) return dossier;
   return { ...dossier, settlement: { ...settlement, final: true } };
+}
+
+/** A `replacement` without a result takes the lock and result of `replaced`, since the source may no longer list it. */
+export function keepKnownResult(replacement: Dossier, replaced: Dossier | undefined): Dossier {
+  if (replacement.settlement || !replaced?.counterpointLockedAt) return replacement;
+  return {
+    ...replacement,
+    ...pick(replaced, ['counterpointLockedAt', 'settlement', 'resultChange', 'resultUnseen', 'unlisted']),
+    question: { ...replacement.question, ...pick(replaced.question, ['closeTime', 'fetchedAt']) },
+    voidedByReader: replacement.voidedByReader && !replaced.settlement,
+  };
 }
 
 export const canMarkVoid = (dossier: Dossier): boolean => dossier.unlisted && !dossier.voidedByReader;

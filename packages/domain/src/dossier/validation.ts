@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../time';
+import type { Dossier } from './records';
 
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
@@ -95,13 +95,16 @@ const timelessRules = entrySchema.extend({
   clippings: z.array(clippingSchema.extend({ caption: noteRule })).max(LIMITS.clippings, fault('tooManyClippings')),
 });
 
-/** A horizon that is already saved may be in the past, or an old dossier could never be saved again. */
-export const entryRules = (now: number, savedHorizon?: CalendarDate) =>
+/** The rules for saving an entry at `now`. `saved` is the dossier that it would amend. */
+export const entryRules = (now: number, saved?: Pick<Dossier, 'horizon' | 'counterpointLockedAt'>) =>
   timelessRules.extend({
+    // The saved horizon may be in the past, or an old dossier could never be saved again.
     horizon: calendarDateSchema.refine(
-      (day) => day === savedHorizon || day >= toCalendarDate(now),
+      (day) => day === saved?.horizon || day >= toCalendarDate(now),
       fault('horizonPast'),
     ),
+    // A locked counterpoint cannot be edited, so an imported one is neither validated nor trimmed.
+    counterpoint: saved?.counterpointLockedAt ? z.string() : timelessRules.shape.counterpoint,
   });
 
 export type ValidEntry = z.output<typeof timelessRules>;

@@ -20,7 +20,7 @@ interface Write {
 interface Change {
   tags?: Tag[];
   dossiers?: Dossier[];
-  draft?: Draft;
+  drafts?: Draft[];
   /** The question whose draft this change uses up. */
   endsDraftOf?: string;
 }
@@ -87,7 +87,7 @@ export async function openShelf(storage: KeyValueStore) {
       const writes = [
         ...(change.tags ?? []).map(writeTag),
         ...dossierWrites.flat(),
-        ...(change.draft ? [writeDraft(change.draft)] : []),
+        ...(change.drafts ?? []).map(writeDraft),
         ...(change.endsDraftOf ? endDraft(change.endsDraftOf) : []),
       ];
       const batches = chunk(writes, MAX_KEYS_PER_CALL - 1);

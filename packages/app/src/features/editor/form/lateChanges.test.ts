@@ -20,6 +20,11 @@ describe('describeLateChanges', () => {
   it.each([{ thesis: 'Notes stay editable.' }, { reading: ' 70 ' }, { counterpoint: '' }])('ignores %j', (changes) => {
     expect(describeLateChanges(anEntry(changes), savedEntry, dates)).toBe('');
   });
+
+  it('ignores whitespace around an imported counterpoint', () => {
+    const importedEntry = anEntry({ counterpoint: ' A strike.\n' });
+    expect(describeLateChanges(importedEntry, importedEntry, dates)).toBe('');
+  });
 });
 
 describe('moveLateChangesToThesis', () => {

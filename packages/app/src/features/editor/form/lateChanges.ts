@@ -15,7 +15,7 @@ export function describeLateChanges(entry: Entry, saved: Entry, dates: DateForma
   const { forecast, horizon, counterpoint } = strings.editor;
   function isNew(field: (typeof FORECAST_FIELDS)[number]) {
     const typed = String(entry[field]).trim();
-    return !isBlank(typed) && typed !== String(saved[field]);
+    return !isBlank(typed) && typed !== String(saved[field]).trim();
   }
   const figures = dotted(
     isNew('reading') && forecast.reading(entry.reading.trim()),

@@ -22,7 +22,7 @@ export function useEntryForm(subject: Subject, dossier: Dossier | undefined) {
   const form = useForm<Entry>({
     defaultValues: restoredDraft?.entry ?? baseEntry,
     // Built for each validation, since midnight can pass while the editor is open.
-    resolver: (...args) => zodResolver(entryRules(clock.now(), dossier?.horizon), {}, { raw: true })(...args),
+    resolver: (...args) => zodResolver(entryRules(clock.now(), dossier), {}, { raw: true })(...args),
     // The library would skip an invalid field that has no text input, such as the horizon.
     shouldFocusError: false,
   });
@@ -39,11 +39,11 @@ export function useEntryForm(subject: Subject, dossier: Dossier | undefined) {
   const { subscribe } = form;
   useEffect(() => {
     const unsubscribe = subscribe({ formState: { values: true }, callback: writer.scheduleDraftSync });
-    const appStateSubscription = AppState.addEventListener('change', writer.scheduleDraftSync.flush);
+    const appStateSubscription = AppState.addEventListener('change', writer.flushDraft);
     return () => {
       unsubscribe();
       appStateSubscription.remove();
-      writer.scheduleDraftSync.flush();
+      writer.flushDraft();
     };
   }, [subscribe, writer]);
 
