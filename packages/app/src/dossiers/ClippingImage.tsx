@@ -11,7 +11,8 @@ import { filesOfClipping } from './storage/clippingFiles';
 interface ClippingImageProps extends Pick<ImageProps, 'style'> {
   clippingId: string;
   size: keyof PhotoFiles;
-  label: string;
+  /** Read out for the whole image only: a thumbnail's row or tile is already a screen-reader stop. */
+  label?: string;
 }
 
 /** A thumbnail fills its box; the whole image fits inside it. */
@@ -31,7 +32,8 @@ export function ClippingImage({ clippingId, size, label, style }: ClippingImageP
   if (found?.clippingId !== clippingId) return <View style={style} />;
   return (
     <Image
-      accessible
+      accessible={size === 'image'}
+      aria-hidden={size === 'thumbnail'}
       aria-label={label}
       accessibilityIgnoresInvertColors
       source={{ uri: found.uri }}

@@ -72,22 +72,16 @@ export function ClippingGrid({ clippings, onView, saveDraft, onAdd }: ClippingGr
       )}
       <FieldError message={errorMessage} />
       <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {clippings.map(({ id }, index) => {
-          const label = words.numbered(index + 1);
-          return (
-            <Touchable
-              key={id}
-              aria-label={label}
-              onPress={() => onView(index)}
-              style={[styles.tile, styles.thumbnail, square]}
-            >
-              {/* TalkBack would otherwise stop on the button and again on its image. */}
-              <View aria-hidden style={StyleSheet.absoluteFill}>
-                <ClippingImage clippingId={id} size="thumbnail" label={label} style={StyleSheet.absoluteFill} />
-              </View>
-            </Touchable>
-          );
-        })}
+        {clippings.map(({ id }, index) => (
+          <Touchable
+            key={id}
+            aria-label={words.numbered(index + 1)}
+            onPress={() => onView(index)}
+            style={[styles.tile, styles.thumbnail, square]}
+          >
+            <ClippingImage clippingId={id} size="thumbnail" style={StyleSheet.absoluteFill} />
+          </Touchable>
+        ))}
         {clippings.length < LIMITS.clippings && (
           <>
             <AddTile style={square} icon={Camera} label={words.camera} onPress={() => void addClipping('camera')} />
