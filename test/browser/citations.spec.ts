@@ -45,33 +45,20 @@ test('an edit survives the removal of the citation above it', async ({ page, sta
   expect(await saveAndReadCitations(page)).toMatchObject([{ title: 'Minutes', note: 'Page 4.' }]);
 });
 
-test.describe('the in-app browser', () => {
-  const getBrowser = (page) => page.getByRole('dialog', { name: 'minutes.test' });
-  const getPageHeading = (page) => getBrowser(page).frameLocator('iframe').getByRole('heading');
+test('the in-app browser retries a failed page, with progress until it has loaded', async ({ page, standIn }) => {
+  const browser = page.getByRole('dialog', { name: 'minutes.test' });
+  await openSavedDossier(page, standIn, { citations: [buildCitation('Minutes', PAGE_URL)] });
+  await page.route(PAGE_URL, (route) => route.abort());
+  await tap(page, /^Minutes/);
+  await expect(browser).toContainText('This page would not open');
 
-  test.beforeEach(({ page, standIn }) =>
-    openSavedDossier(page, standIn, { citations: [buildCitation('Minutes', PAGE_URL)] }),
-  );
+  let releaseResponse;
+  const released = new Promise((resolve) => (releaseResponse = resolve));
+  await page.route(PAGE_URL, (route) => released.then(() => route.fulfill(PAGE_RESPONSE)));
+  await tap(browser, 'Try again');
+  await expect(browser.getByRole('progressbar')).toBeVisible();
 
-  test('shows progress until the page has loaded', async ({ page }) => {
-    let releaseResponse;
-    const released = new Promise((resolve) => (releaseResponse = resolve));
-    await page.route(PAGE_URL, (route) => released.then(() => route.fulfill(PAGE_RESPONSE)));
-    await tap(page, /^Minutes/);
-    await expect(getBrowser(page).getByRole('progressbar')).toBeVisible();
-
-    releaseResponse();
-    await expect(getPageHeading(page)).toHaveText('The minutes');
-    await expect(getBrowser(page).getByRole('progressbar')).toBeHidden();
-  });
-
-  test('offers a retry when the page fails', async ({ page }) => {
-    await page.route(PAGE_URL, (route) => route.abort());
-    await tap(page, /^Minutes/);
-    await expect(getBrowser(page)).toContainText('This page would not open');
-
-    await page.route(PAGE_URL, (route) => route.fulfill(PAGE_RESPONSE));
-    await tap(getBrowser(page), 'Try again');
-    await expect(getPageHeading(page)).toHaveText('The minutes');
-  });
+  releaseResponse();
+  await expect(browser.frameLocator('iframe').getByRole('heading')).toHaveText('The minutes');
+  await expect(browser.getByRole('progressbar')).toBeHidden();
 });

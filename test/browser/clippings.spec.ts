@@ -84,22 +84,18 @@ test('a device with no camera offers only the library', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeHidden();
 });
 
-test('a large photo is stored at 2,000 pixels, without its location', async ({ page }) => {
+test('the library takes only images, and stores them at 2,000 pixels without their location', async ({ page }) => {
   await openNewDossier(page);
+  await chooseFile(page, 'Library', Buffer.from('not a JPEG'));
+  await expect(getAlert(page, 'That photo could not be read.')).toBeInViewport();
+  await expect(clippingTiles(page)).toHaveCount(0);
+
   await chooseFile(page, 'Library', await createPhoto(3000, 1500));
   await tap(page, 'Use clipping');
   await tap(page, 'Clipping 1');
 
   const { width, height, exif } = await readImageMetadata(page.getByRole('dialog').locator('img'));
   expect({ width, height, exif }).toEqual({ width: 2000, height: 1000, exif: undefined });
-});
-
-test('a file that is not an image gets a message', async ({ page }) => {
-  await openNewDossier(page);
-  await chooseFile(page, 'Library', Buffer.from('not a JPEG'));
-
-  await expect(getAlert(page, 'That photo could not be read.')).toBeInViewport();
-  await expect(clippingTiles(page)).toHaveCount(0);
 });
 
 test.describe('the viewer', () => {

@@ -1,3 +1,4 @@
+import { MINUTE } from '@foreword/domain/time';
 import {
   clippingTiles,
   field,
@@ -10,7 +11,7 @@ import {
   THESIS,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { openTab, tap } from './support/steps';
+import { openTab, setAppVisibility, tap } from './support/steps';
 
 const waitForDraft = (page, entry) => expect.poll(() => storedRows(page, 'draft')).toMatchObject([{ entry }]);
 
@@ -30,6 +31,19 @@ test('text, a photo and a half-written citation are offered again after a kill',
   await expect(field(page, 'Thesis')).toHaveValue('Half a tho');
   await expect(field(page, 'Web address')).toHaveValue('minutes.te');
   await expect(clippingTiles(page).locator('img')).toHaveJSProperty('naturalWidth', 320);
+});
+
+test('the last keystrokes are stored when the app leaves the foreground', async ({ page }) => {
+  await page.clock.install();
+  await openNewDossier(page);
+  // With timers paused, as Android pauses them in the background, the throttle stores only the first change.
+  await page.clock.pauseAt(Date.now() + MINUTE);
+  await fillDossier(page, { thesis: 'Half' });
+  await waitForDraft(page, { thesis: 'Half' });
+  await fillDossier(page, { thesis: 'Half a thought' });
+  await setAppVisibility(page, 'hidden');
+
+  await waitForDraft(page, { thesis: 'Half a thought' });
 });
 
 test('discarding an offered draft restores the saved dossier', async ({ page, standIn }) => {
@@ -56,18 +70,11 @@ test.describe('closing the editor', () => {
     await expect.poll(() => storedRows(page, 'draft')).toEqual([]);
   });
 
-  test('can be cancelled', async ({ page }) => {
+  test('keeps the changes when it is cancelled, and when a draft is chosen', async ({ page }) => {
     await openNewDossier(page);
     await fillDossier(page, { thesis: THESIS });
     await tap(page, 'Close');
     await tap(page, 'Keep editing');
-
-    await expect(field(page, 'Thesis')).toHaveValue(THESIS);
-  });
-
-  test('can keep the changes as a draft', async ({ page }) => {
-    await openNewDossier(page);
-    await fillDossier(page, { thesis: THESIS });
     await tap(page, 'Close');
     await tap(page, 'Keep as a draft');
     await tap(page, 'Open dossier');

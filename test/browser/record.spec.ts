@@ -49,6 +49,8 @@ test('back up, delete all and restore gives back every field and photo byte for 
   await openSettings(page);
   expect(await exportRecord(page)).toEqual(expectedRecord);
   expect(await readFileHashes(page, 'clippings')).toEqual(expectedPhotos);
+  await pickFileToRestore(page, backup);
+  await expect(page.getByText('Nothing to restore')).toBeVisible();
 });
 
 test('cancelling the confirmation deletes nothing', async ({ page }) => {
@@ -97,15 +99,6 @@ test.describe('restore', () => {
     await pickFileToRestore(page, await (await launchWith(record)).exportAs('json'));
     await expect(page.getByText('A JSON export has no photos')).toBeVisible();
     await expect(page.getByText('1 clipping will be left out.')).toBeVisible();
-  });
-
-  test('has nothing to add the second time', async ({ page }) => {
-    const backup = await createBackup(record);
-    await openSettings(page);
-    await pickFileToRestore(page, backup);
-    await tap(page, 'Add 2 dossiers');
-    await pickFileToRestore(page, backup);
-    await expect(page.getByText('Nothing to restore')).toBeVisible();
   });
 
   test('names the cause when a backup is truncated', async ({ page }) => {
@@ -170,26 +163,21 @@ test.describe('the Tags screen', () => {
     await tap(page, /^Tags/);
   });
 
-  async function renameTag(page, oldName, newName) {
-    await tap(page, `Rename ${oldName}`);
-    await page.getByRole('textbox', { name: 'Tag name' }).fill(newName);
+  async function submitName(page, name) {
+    await page.getByRole('textbox', { name: 'Tag name' }).fill(name);
     await tap(page, 'Rename');
   }
 
-  test('renames a tag on its dossiers', async ({ page }) => {
-    await renameTag(page, 'Ferries', 'Boats');
+  test('renames a tag on its dossiers once the name is valid', async ({ page }) => {
+    await tap(page, 'Rename Ferries');
+    await submitName(page, ' ');
+    await expect(page.getByRole('dialog')).toContainText('Give the tag a name.');
+    await submitName(page, ' WEATHER ');
+    await expect(page.getByRole('dialog')).toContainText('You already have a tag with that name.');
+
+    await submitName(page, 'Boats');
     await tap(page, /^Boats\s*1 dossier/);
     await expect(page.getByRole('button', { name: ferry.question.title })).toContainText('Boats');
-  });
-
-  test('refuses the name of another tag', async ({ page }) => {
-    await renameTag(page, 'Ferries', ' WEATHER ');
-    await expect(page.getByRole('dialog')).toContainText('You already have a tag with that name.');
-  });
-
-  test('refuses a blank name', async ({ page }) => {
-    await renameTag(page, 'Ferries', ' ');
-    await expect(page.getByRole('dialog')).toContainText('Give the tag a name.');
   });
 
   test('removes a tag and keeps its dossiers', async ({ page }) => {

@@ -7,7 +7,7 @@ import { openTab, tap } from './steps';
 
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
-export const choice = (page, group, name) => page.getByRole('radiogroup', { name: group }).getByRole('radio', { name });
+const choice = (page, group, name) => page.getByRole('radiogroup', { name: group }).getByRole('radio', { name });
 
 export async function addTag(page, name) {
   await tap(page, 'Add a tag');
