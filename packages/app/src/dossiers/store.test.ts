@@ -7,6 +7,7 @@ import { aPhone } from '../../../../test/dossiers/phone';
 import { DiskFull } from '../ports/storage';
 import { TagNameTaken } from './changes';
 import { RowTooLarge } from './storage/rows';
+import { createDossierStore } from './store';
 
 const ferry = aQuestion();
 const bridge = aQuestion({ id: 'kalshi:BRIDGE', title: 'Will the bridge open?' });
@@ -74,6 +75,18 @@ describe('saving', () => {
     await expect(store.save(ferry, anEntry({ reading: '99' }), ferry)).rejects.toThrow(ForecastLocked);
   });
 
+  it('refuses a new horizon in the past', async () => {
+    const store = await aPhone().launch();
+    await expect(store.save(ferry, anEntry({ horizon: '2026-01-01' }), ferry)).rejects.toThrow('horizonPast');
+  });
+
+  it('accepts a saved horizon that has since passed', async () => {
+    const store = await aPhone().launch();
+    const horizon = '2026-01-01';
+    await store.importDossiers({ dossiers: [aDossier({ horizon })], tags: [], photos: new Map() });
+    expect((await store.save(ferry, anEntry({ horizon, reading: '80' }), ferry)).revisions).toHaveLength(2);
+  });
+
   it('refuses a draft that Android could not read back, and keeps the one before', async () => {
     const store = await aPhone().launch();
     await store.saveDraft(ferry, anEntry({ thesis: 'x'.repeat(100_000) }));
@@ -112,6 +125,22 @@ describe('photos', () => {
     await store.discardDraft(ferry.id);
     expect(phone.clippingFiles()).toHaveLength(2);
     await store.save(ferry, anEntry(), ferry);
+    expect(phone.clippingFiles()).toEqual([]);
+  });
+
+  it('that cannot be listed for the sweep do not fail the load', async () => {
+    const { storage, files } = aPhone();
+    vi.spyOn(files, 'list').mockRejectedValue(new Error('I/O error'));
+    await expect(createDossierStore({ storage, files, clock: Date }).load()).resolves.toBeUndefined();
+  });
+
+  it('leave no image behind if the thumbnail cannot be stored', async () => {
+    const phone = aPhone();
+    const store = await phone.launch();
+    const { move } = phone.files;
+    vi.spyOn(phone.files, 'move').mockImplementationOnce(move).mockRejectedValueOnce(new DiskFull());
+
+    await expect(store.addClipping(ferry, anEntry(), phone.takePhoto())).rejects.toThrow(DiskFull);
     expect(phone.clippingFiles()).toEqual([]);
   });
 
@@ -204,13 +233,31 @@ describe('a record that cannot be read', () => {
     expect(phone.clippingFiles()).toHaveLength(2);
   });
 
-  it('does not displace its successor if it becomes readable again', async () => {
+  it('is set aside when only its latest revision is damaged', async () => {
+    const phone = aPhone();
+    const first = await phone.launch();
+    await first.save(ferry, anEntry(), ferry);
+    await first.save(ferry, anEntry({ reading: '80' }), ferry);
+    phone.rows.set(keysOf(phone, 'revision')[1], '?');
+
+    const store = await phone.launch();
+    expect([store.$all.get(), store.countSetAside()]).toEqual([[], 1]);
+  });
+
+  it.each(['draft', 'tag'])('is reported and kept when it is a %s', async (kind) => {
+    const phone = aPhone({ rows: new Map([[`${kind}:damaged`, '?']]) });
+    const store = await phone.launch();
+    expect([store.countSetAside(), phone.rows.get(`${kind}:damaged`)]).toEqual([1, '?']);
+  });
+
+  it.each(['first', 'last'])('does not displace its successor if it is read again, listed %s', async (position) => {
     const phone = aPhone();
     await (await phone.launch()).save(ferry, anEntry(), ferry);
     const [key] = keysOf(phone, 'dossier');
     const intact = phone.rows.get(key);
     phone.rows.set(key, '?');
     const successor = await (await phone.launch()).save(ferry, anEntry({ reading: '20' }), ferry);
+    if (position === 'last') phone.rows.delete(key);
     phone.rows.set(key, intact);
 
     const store = await phone.launch();

@@ -3,7 +3,16 @@ import { describe, expect, it } from 'vitest';
 import { aDossier, aQuestion, NOW, revised, settled } from '../../../../dev/record/builders';
 import { DAY, toInstant } from '../time';
 import { stateOf } from './records';
-import { markResultSeen, markVoid, needsCheck, undoVoid, withQuestion, withQuestionMissing } from './settlement';
+import { standingRevision } from './revisions';
+import {
+  canMarkVoid,
+  markResultSeen,
+  markVoid,
+  needsCheck,
+  undoVoid,
+  withQuestion,
+  withQuestionMissing,
+} from './settlement';
 import { verdictOf } from './verdict';
 import { ForecastLocked } from './writing';
 
@@ -31,6 +40,22 @@ describe('a result', () => {
   it('is not implied by a close or a price, and no news means nothing to store', () => {
     const dossier = aDossier();
     expect(checked(dossier, day(1), { status: 'closed', yesPrice: 100 })).toBe(dossier);
+  });
+
+  it('that is neither Yes nor No is void', () => {
+    expect(stateOf(checked(aDossier(), day(1), { status: 'settled', result: 'none' }))).toBe('void');
+  });
+
+  it('can be marked as seen', () => {
+    expect(markResultSeen(settled(aDossier(), 'yes')).resultUnseen).toBe(false);
+  });
+
+  it.each([
+    ['the end of trading', toInstant(day(1)), day(1)],
+    ['the record, if that is missing too', null, day(2)],
+  ])('with no settlement time is dated by %s', (_description, tradingEndedAt, expectedTime) => {
+    const question = aQuestion({ status: 'settled', result: 'yes', tradingEndedAt, fetchedAt: toInstant(day(2)) });
+    expect(withQuestion(aDossier(), question, day(9)).settlement.settledAt).toBe(toInstant(expectedTime));
   });
 
   it('is announced once, however often it is checked', () => {
@@ -74,6 +99,15 @@ describe('a result', () => {
     expect(verdictOf(settled(withdrawn, 'no', { at: day(4) })).result).toBe('no');
   });
 
+  it('is no longer announced once it is withdrawn', () => {
+    expect(checked(settled(aDossier(), 'yes'), day(2), { status: 'closed' }).resultUnseen).toBe(false);
+  });
+
+  it('that follows a withdrawn one is flagged as corrected', () => {
+    const withdrawn = checked(settledYes(), day(2), { status: 'closed' });
+    expect(settled(withdrawn, 'no', { at: day(4) }).resultChange).toBe('corrected');
+  });
+
   it('is not withdrawn by a record from before it', () => {
     const dossier = settledYes();
     expect(withQuestion(dossier, aQuestion({ fetchedAt: toInstant(day(0.5)) }), day(2))).toBe(dossier);
@@ -100,6 +134,19 @@ describe('hindsight', () => {
 
   it('leaves out a dossier that was first written after the close', () => {
     expect(verdictOf(settled(aDossier(), 'yes', { closedAt: day(-1) }))).toEqual({ kind: 'afterClose' });
+  });
+
+  it('ends trading at the settlement, not at the scheduled close, if the source gives no end', () => {
+    const times = { closeTime: toInstant(day(1)), tradingEndedAt: null, settledAt: toInstant(day(3)) };
+    const dossier = checked(twice(), day(3), { status: 'settled', result: 'yes', ...times });
+    expect(verdictOf(dossier).revision.reading).toBe(99);
+  });
+
+  it.each([
+    ['the scored revision', day(1), 40],
+    ['the latest revision if none is scored', day(-1), 99],
+  ])('represents a dossier by %s', (_description, closedAt, expectedReading) => {
+    expect(standingRevision(settled(twice(), 'yes', { closedAt })).reading).toBe(expectedReading);
   });
 
   it('pays no heed to the scheduled close or the horizon', () => {
@@ -139,6 +186,15 @@ describe('a question that is no longer listed', () => {
   it('can be marked void, and that can be undone', () => {
     expect(verdictOf(markVoid(unlisted())).kind).toBe('void');
     expect(stateOf(undoVoid(markVoid(unlisted())))).toBe('open');
+  });
+
+  it('gives nothing to store when it is still missing', () => {
+    const dossier = unlisted();
+    expect(withQuestionMissing(dossier, day(2))).toBe(dossier);
+  });
+
+  it('cannot be marked void twice', () => {
+    expect(canMarkVoid(markVoid(unlisted()))).toBe(false);
   });
 
   it('is the only kind that can be marked void', () => {

@@ -57,6 +57,7 @@ describe('prose', () => {
   it('needs ten characters of thesis, padding aside', () => {
     expect(faultsOf(check({ thesis: '  123456789  ' }))).toEqual(['thesis: thesisTooShort']);
     expect(faultsOf(check({ thesis: '🙂'.repeat(5) }))).toEqual(['thesis: thesisTooShort']);
+    expect(faultsOf(check({ thesis: '\u200B'.repeat(10) }))).toEqual(['thesis: thesisTooShort']);
     expect(faultsOf(check({ thesis: '1234567890' }))).toEqual([]);
   });
 

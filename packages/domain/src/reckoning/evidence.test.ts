@@ -25,6 +25,12 @@ describe('the interval', () => {
     expect(weigh([0, 3, -3], [4, 1, 1]).interval.high).toBeCloseTo(12.706205 * Math.sqrt(3), 4);
   });
 
+  it('widens when the heaviest events are also the most extreme', () => {
+    // These weights are worth four observations, so t = 3.182446. The variance is 8 by squared weight, 6 by weight.
+    const { interval } = weigh([3, -3, 0, 0, 0, 0], [4, 4, 1, 1, 1, 1]);
+    expect(interval.high).toBeCloseTo(3.182446 * Math.sqrt(8 / 3), 4);
+  });
+
   it('is null when one event has nearly all of the weight', () => {
     expect(weigh([5, 5], [800, 1]).interval).toBeNull();
   });
@@ -32,6 +38,23 @@ describe('the interval', () => {
   it('needs two events', () => {
     const { lead } = reckon([settled(aDossier(), 'yes'), settled(aDossier(), 'no')]).againstMarket;
     expect(lead).toMatchObject({ events: 1, interval: null, finding: 'tooEarly' });
+  });
+});
+
+describe('dossiers on one event', () => {
+  const weighScores = (scores) => weighEvidence(scores, ({ difference }) => difference);
+
+  it('count once towards the 30 events', () => {
+    expect(weighScores(times(30, { event: 0, weight: 1, difference: 9 })).conditions.enoughEvents).toBe(false);
+  });
+
+  it('are one observation, with their summed weight and mean difference', () => {
+    const evidence = weighScores([
+      { event: 0, weight: 1, difference: 2 },
+      { event: 0, weight: 1, difference: 6 },
+      { event: 1, weight: 2, difference: 1 },
+    ]);
+    expect(evidence).toEqual(weigh([4, 1], [2, 2]));
   });
 });
 

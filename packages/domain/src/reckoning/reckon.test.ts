@@ -27,6 +27,14 @@ describe('the headline figures', () => {
     expect(overall.callsRight).toBeCloseTo(callsRight, 12);
   });
 
+  it('weight the Brier score', () => {
+    const { overall } = reckon([
+      buildSettledDossier(80, 'no', { weight: 'minor' }),
+      buildSettledDossier(30, 'no', { weight: 'major' }),
+    ]);
+    expect(overall.brier).toBeCloseTo((0.5 * 0.64 + 2 * 0.09) / 2.5, 12);
+  });
+
   it('count a reading of 50 in the error but not as a call', () => {
     expect(reckon([buildSettledDossier(50, 'yes')]).overall).toMatchObject({
       averageError: 0.5,
@@ -208,6 +216,10 @@ describe('standouts', () => {
       buildSettledDossier(30, 'no', { price: 65 }),
     ];
     expect(getReadings(reckon(dossiers).bestCalls)).toEqual([30, 90, 80]);
+  });
+
+  it('does not list a reading of 50 as a miss', () => {
+    expect(reckon([buildSettledDossier(50, 'no')]).worstMisses).toEqual([]);
   });
 
   it('ranks wrong calls by error and then weight, each with the counterpoint that counted', () => {
