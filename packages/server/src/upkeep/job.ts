@@ -17,7 +17,7 @@ export class Job {
   private running = Promise.resolve();
   private failures = 0;
   private isStopped = false;
-  private timer?: NodeJS.Timeout;
+  private timer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly options: JobOptions) {}
 
