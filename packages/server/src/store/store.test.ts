@@ -52,6 +52,14 @@ describe('the store', () => {
     expect(store.question('kalshi:Ant').status).toBe('settled');
   });
 
+  it('adds a new question from a slow page even if a look-up has fetched it since', () => {
+    const store = newStore();
+    store.update(aListing('A', [anOutcome('Ant')]));
+    store.add(aListing('A', [anOutcome('Ant', { fetchedAt: toInstant(NOW - SECOND) })]));
+
+    expect(store.question('kalshi:Ant')).toMatchObject({ status: 'open' });
+  });
+
   it.each([
     { exclusive: true, expectedLabels: ['Ant', 'Bee'] },
     { exclusive: false, expectedLabels: ['Bee', 'Ant'] },

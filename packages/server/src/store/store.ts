@@ -50,9 +50,12 @@ export class Store {
   /** Takes news of some questions. Only the open list adds an event to the catalogue, or rewords its heading. */
   update(listing: Listing) {
     const news = this.newsIn(listing);
-    for (const { id, fetchedAt } of news.outcomes) this.lastUpdates.set(id, fetchedAt);
-
     const held = this.catalogue.event(news.id);
+    // An unsettled question outside the catalogue is stored nowhere, so it must not block the crawl's copy.
+    for (const { id, status, fetchedAt } of news.outcomes) {
+      if (held || status === 'settled') this.lastUpdates.set(id, fetchedAt);
+    }
+
     if (held) return this.add({ ...held, outcomes: news.outcomes });
     for (const { id } of news.outcomes) this.catalogue.removeQuestion(id);
     this.offerToVault(news);
