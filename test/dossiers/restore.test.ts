@@ -77,6 +77,21 @@ describe('the preview', () => {
     expect(await getPreview(original, backup)).toMatchObject({ conflicts: [], unchangedCount: 2 });
   });
 
+  it('reports no conflict for a void by hand that a result has since replaced', async () => {
+    const voidedFerry = { ...ferry, unlisted: true, voidedByReader: true };
+    const device = await launchWith({ dossiers: [voidedFerry], tags });
+    const file = await device.backUp();
+    await device.store.update([ferry.question.id], (dossier) => settled(dossier, 'yes'));
+    expect((await getPreview(device, file)).conflicts).toEqual([]);
+  });
+
+  it('reports no conflict for the same tags in another order', async () => {
+    const device = await launchWith({ dossiers: [{ ...ferry, tagIds: [tags[0].id, tags[1].id] }], tags });
+    const file = await device.backUp();
+    await device.store.save(ferry.question, entryOf(ferry, [tags[1].name, tags[0].name]));
+    expect((await getPreview(device, file)).conflicts).toEqual([]);
+  });
+
   it('reports a conflict for a result that only the file has', async () => {
     const device = await launchWith({ dossiers: [{ ...bridge, settlement: null, unlisted: true }] });
     expect((await getPreview(device, backup)).conflicts).toMatchObject([{ fields: ['state'] }]);
@@ -178,6 +193,10 @@ describe('a JSON export', () => {
     expect(preview).toMatchObject({ isBackup: false, missingPhotoCount: 1 });
   });
 
+  it('lacks no photo on the phone that exported it', async () => {
+    expect(await getPreview(original, jsonExport)).toMatchObject({ conflicts: [], missingPhotoCount: 0 });
+  });
+
   it('restores everything but the clippings', async () => {
     const device = await launchMemoryDevice();
     await device.restore(jsonExport);
@@ -206,6 +225,12 @@ describe('photos', () => {
     const withoutImage = editZip(backup, (entries) => omit(entries, [imageName]));
     const preview = await getPreview(await launchMemoryDevice(), withoutImage);
     expect(preview).toMatchObject({ missingPhotoCount: 1, additions: [{ clippings: [] }, {}] });
+  });
+
+  it('that were removed from the zip do not prevent the restore of the rest', async () => {
+    const device = await launchMemoryDevice();
+    await device.restore(editZip(backup, (entries) => omit(entries, [imageName])));
+    expect(device.store.$all.get()).toEqual([{ ...ferry, clippings: [] }, bridge]);
   });
 
   it('of an unreadable dossier are not overwritten when that dossier is restored', async () => {
@@ -246,6 +271,12 @@ describe('the time of the last backup', () => {
     vi.spyOn(device.services.clock, 'now').mockReturnValue(NOW + 90 * DAY);
     await device.restore(backup);
     expect(getLastBackupAt(device)).toBe(toInstant(NOW));
+  });
+
+  it('is unchanged by a JSON export, which has no photos', async () => {
+    const device = await launchMemoryDevice();
+    await device.restore(jsonExport);
+    expect(getLastBackupAt(device)).toBeNull();
   });
 
   it('is unchanged if the phone had dossiers of its own', async () => {

@@ -315,6 +315,22 @@ describe('importing dossiers', () => {
     expect([keysOf(phone, 'revision').length, phone.clippingFiles().length]).toEqual([1, 2]);
   });
 
+  it('keeps a photo that the dossier already has', async () => {
+    const phone = aPhone();
+    const store = await phone.launch();
+    const dossier = await saveWithPhoto(phone, store, ferry);
+    const photos = new Map([[dossier.clippings[0].id, phone.takePhoto()]]);
+    await store.importDossiers({ dossiers: [dossier], tags: [], photos });
+    expect(store.get(ferry.id).clippings).toEqual(dossier.clippings);
+  });
+
+  it('creates one tag for two spellings of a new name', async () => {
+    const store = await aPhone().launch();
+    const tags = ['Ports', 'PORTS'].map((name) => ({ id: crypto.randomUUID(), name }));
+    await store.importDossiers({ dossiers: [], tags, photos: new Map() });
+    expect(store.$tags.get()).toEqual([tags[0]]);
+  });
+
   it('never takes over another dossier’s files', async () => {
     const phone = aPhone();
     const store = await phone.launch();

@@ -135,6 +135,11 @@ describe('months', () => {
     expect(reckon([dossier]).byMonth[0].month).toBe('2027-01');
   });
 
+  it('follow the settlement, not the end of trading', () => {
+    const dossier = settled(aDossier(), 'yes', { closedAt: NOW + DAY, at: NOW + 31 * DAY });
+    expect(reckon([dossier]).byMonth[0].month).toBe('2027-02');
+  });
+
   it.each(['Pacific/Kiritimati', 'Etc/GMT+12', 'Europe/London', 'America/Asuncion'])('are local in %s', (zone) => {
     vi.stubEnv('TZ', zone);
     const times = range(Date.UTC(2023, 0, 27), Date.UTC(2024, 2, 3), 7 * HOUR);
