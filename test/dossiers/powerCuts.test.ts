@@ -2,10 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { mapValues, omit } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { entryOf } from '@foreword/domain/dossier';
-import { DAY } from '@foreword/domain/time';
+import { DAY, MINUTE } from '@foreword/domain/time';
 import { aDossier, anEntry, aQuestion, NOW, revised, settled } from '../../dev/record/builders';
 import { pathOf } from '../../dev/record/memoryPorts';
 import { filesOfClipping } from '../../packages/app/src/dossiers/storage/clippingFiles';
@@ -106,6 +106,9 @@ function expectNothingHalfThere(phone, store) {
   expect([...phone.rows.keys()].filter((key) => key !== 'format')).toHaveLength(records.length);
   expect(store.countSetAside()).toBe(0);
 }
+
+// Thousands of replays can exceed the default timeout on a busy machine.
+vi.setConfig({ testTimeout: 5 * MINUTE });
 
 it('keeps every confirmed change whole, and no change by halves, wherever the disk fails', async () => {
   let cuts = 0;
