@@ -17,6 +17,8 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { CATEGORY_ICONS } from './categoryIcons';
 
+const CardOutcome = memoRow(OutcomeLink, 'volume24h');
+
 interface EventCardProps {
   event: MarketEvent;
   /** Adds the category, the source and a link to the series, which a series' own page has no need of. */
@@ -56,7 +58,7 @@ export const EventCard = memoRow(function EventCard({ event, isSearchResult }: E
       </Touchable>
       {/* Keyed by index, so that a recycled card keeps its views. */}
       {topOutcomes.map((question, index) => (
-        <OutcomeLink key={index} question={question} priceVariant="heading" style={styles.line} />
+        <CardOutcome key={index} question={question} priceVariant="heading" style={styles.line} />
       ))}
       {isSearchResult && event.seriesTitle !== title && <SeriesLink event={event} />}
     </Card>
