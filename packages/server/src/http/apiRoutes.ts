@@ -5,6 +5,7 @@ import type { Parts } from '../parts';
 import type { ReadyAnswer } from './readyAnswer';
 
 import { parse as parseQuery } from 'node:querystring';
+import { constants } from 'node:zlib';
 
 import { normalizeIP } from '@fastify/rate-limit';
 import { LRUCache } from 'lru-cache';
@@ -37,7 +38,9 @@ async function runCall<Name extends CallName>(
   const input = API[name].input.parse(rawInput) as ParsedInput<Name>;
   const body = await calls[name](input, client);
   const isPartial = 'unavailable' in body && body.unavailable.length > 0;
-  return prepareAnswer(body, isPartial ? 0 : SHARED_SECONDS[name]);
+  // A search response is usually sent once, so compression time matters more than size.
+  const gzipLevel = name === 'search' ? constants.Z_BEST_SPEED : constants.Z_DEFAULT_COMPRESSION;
+  return prepareAnswer(body, isPartial ? 0 : SHARED_SECONDS[name], gzipLevel);
 }
 
 /** Adds a route for every call. Requests for one address share one answer, in flight and for a moment after. */

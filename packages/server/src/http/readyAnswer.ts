@@ -23,10 +23,10 @@ export interface ReadyAnswer {
   notModified: PreparedResponse;
 }
 
-export function prepareAnswer(answer: unknown, sharedSeconds: number): ReadyAnswer {
+export function prepareAnswer(answer: unknown, sharedSeconds: number, gzipLevel?: number): ReadyAnswer {
   const plainBody = Buffer.from(JSON.stringify(answer));
   // zlib returns a view of a much larger buffer, which a copy lets go.
-  const gzippedBody = Buffer.from(gzipSync(plainBody));
+  const gzippedBody = Buffer.from(gzipSync(plainBody, { level: gzipLevel }));
   const tag = `"${hash('sha1', plainBody, 'base64url')}"`;
   const headers = { etag: `W/${tag}`, vary: 'Accept-Encoding', ...getCommonHeaders(sharedSeconds) };
 
