@@ -38,6 +38,11 @@ describe('prices', () => {
     expect(getValues(buildSeries({ question }).prices)).toEqual([40, 50, 60]);
   });
 
+  it("end with a settled question's last price when the history omits the final trades", () => {
+    const question = aQuestion({ status: 'settled', yesPrice: 64, tradingEndedAt: toInstant(daysAgo(1)) });
+    expect(buildSeries({ question }).prices.at(-1)).toEqual({ time: daysAgo(1), value: 64 });
+  });
+
   it('stay empty when the question has a price but no history', () => {
     const question = aQuestion({ fetchedAt: toInstant(NOW + MINUTE) });
     expect(buildSeries({ history: buildHistory([]), question }).prices).toEqual([]);

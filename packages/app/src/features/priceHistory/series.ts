@@ -49,11 +49,12 @@ function getReadingSamples(dossier: Dossier, endTime: number): Sample[] {
   return removeRepeats(sortByTime(samples));
 }
 
-/** The question's own price, if it is newer than the history, so that the line ends at the price on the screen. */
+/** The question's own price, if it is final or newer than the history, so the line ends at the price on the screen. */
 function getCurrentSample(question: Question | undefined, historyTime: number): Sample | undefined {
-  if (question?.status !== 'open' || question.yesPrice === null) return undefined;
-  const time = Date.parse(question.fetchedAt);
-  return time > historyTime && time - historyTime <= MAX_HISTORY_LAG ? { time, value: question.yesPrice } : undefined;
+  if (!question || question.yesPrice === null) return undefined;
+  const time = Date.parse(question.tradingEndedAt ?? question.fetchedAt);
+  const isLatest = question.status !== 'open' || time > historyTime;
+  return isLatest && time - historyTime <= MAX_HISTORY_LAG ? { time, value: question.yesPrice } : undefined;
 }
 
 interface SeriesInput {
