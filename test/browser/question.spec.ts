@@ -66,6 +66,7 @@ test('a question that its source removes stays readable, and takes no dossier', 
   await tap(page, 'Refresh');
 
   await expect(page.getByText(/^No longer listed · Last updated/)).toBeVisible();
+  await expect(page.getByText('Open', { exact: true })).toBeHidden();
   await expect(page.getByRole('heading', { name: FED_TITLE })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open dossier' })).toBeHidden();
 });

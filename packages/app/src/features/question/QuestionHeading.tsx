@@ -15,14 +15,14 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { describeRank, describeTiming, getOutcomeSubtitle } from './wording';
 
-export function QuestionHeading({ question }: { question: Question }) {
+export function QuestionHeading({ question, showsStatus }: { question: Question; showsStatus: boolean }) {
   const { dates } = useServices();
   return (
     <Column gap="sm">
       <Row wrap>
-        <StatusBadge question={question} />
+        {showsStatus && <StatusBadge question={question} />}
         <Text variant="caption" tone="muted" style={styles.shrinking}>
-          {dotted(question.category, describeTiming(question, dates))}
+          {dotted(question.category, showsStatus && describeTiming(question, dates))}
         </Text>
       </Row>
       <Text role="heading" variant="title" selectable>

@@ -30,13 +30,15 @@ const words = strings.question;
 const getHeaderTitle = (question: Question | undefined) =>
   question?.seriesTitle && question.seriesTitle !== question.title ? question.seriesTitle : words.title;
 
+const isQuestionActive = ({ status }: Question, isListed: boolean) => isListed && status !== 'settled';
+
 export function QuestionScreen({ route }: ScreenProps<'Question'>) {
   const { questionId } = route.params;
   const navigation = useNavigation();
   const view = useQuestion(questionId);
   const hasDossier = useDossier(questionId) !== undefined;
-  const isActive = view.data !== undefined && view.data.status !== 'settled' && view.trouble !== 'notFound';
-  const hasDossierButton = hasDossier || isActive;
+  const isListed = view.trouble !== 'notFound';
+  const hasDossierButton = hasDossier || (view.data !== undefined && isQuestionActive(view.data, isListed));
 
   return (
     <Screen>
@@ -46,7 +48,7 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>) {
       <FreshnessBanner of={view} />
       <ScrollView refreshControl={<PullToRefresh />} contentContainerStyle={styles.page}>
         <MarketState of={view} skeleton={<QuestionSkeleton />}>
-          {(question) => <QuestionDetails question={question} isActive={isActive} />}
+          {(question) => <QuestionDetails question={question} isListed={isListed} />}
         </MarketState>
         {!hasDossierButton && <EndOfPage />}
       </ScrollView>
@@ -64,11 +66,12 @@ export function QuestionScreen({ route }: ScreenProps<'Question'>) {
   );
 }
 
-/** `isActive` is false once the question has settled or its source has removed it. */
-function QuestionDetails({ question, isActive }: { question: Question; isActive: boolean }) {
+/** `isListed` is false once the source has removed the question, and `question` is then the last cached record. */
+function QuestionDetails({ question, isListed }: { question: Question; isListed: boolean }) {
+  const isActive = isQuestionActive(question, isListed);
   return (
     <Column inset gap="md">
-      <QuestionHeading question={question} />
+      <QuestionHeading question={question} showsStatus={isListed || question.status === 'settled'} />
       <Figures question={question} />
       <PriceHistory questionId={question.id} caption={isActive ? words.traded(question.volume24h) : undefined} />
       {isActive && <MarketLinks questionId={question.id} />}

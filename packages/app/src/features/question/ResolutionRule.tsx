@@ -19,7 +19,13 @@ export function ResolutionRule({ text, title = words.rule }: { text: string; tit
   return (
     <Column gap="xs">
       <Overline title={title} />
-      <Text variant="prose" tone="secondary" selectable numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
+      {/* Android drops the ellipsis from selectable text. */}
+      <Text
+        variant="prose"
+        tone="secondary"
+        selectable={!isCollapsed}
+        numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+      >
         {isCollapsed ? text.replace(/\s+/g, ' ') : text || words.noRule}
       </Text>
       {isCollapsible && (
