@@ -34,7 +34,6 @@ export const dossiers = {
   afterClose: 'Written after the close',
   unseen: 'New',
   moreTags: (count: number) => `+${count}`,
-  clipping: 'Clipping',
   flags: {
     unlisted: 'No longer listed',
     resultCorrected: 'Result corrected',

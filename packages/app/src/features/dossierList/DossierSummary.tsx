@@ -52,14 +52,7 @@ export function DossierSummary({ dossier, isNew, readings }: DossierSummaryProps
             )}
           </Text>
         </Column>
-        {clippings[0] && (
-          <ClippingImage
-            clippingId={clippings[0].id}
-            size="thumbnail"
-            label={strings.dossiers.clipping}
-            style={styles.thumbnail}
-          />
-        )}
+        {clippings[0] && <ClippingImage clippingId={clippings[0].id} size="thumbnail" style={styles.thumbnail} />}
       </Row>
       <Row>
         <Text variant="captionStrong" tone="you" style={styles.you}>
