@@ -49,8 +49,8 @@ export async function startFront(serverUrl: string, address: Address) {
     command(given: Command) {
       if ('id' in given) return;
       fault = given.type === 'fault' && given.at === 'server' ? given.fault : null;
-      // Requests that the last fault left hanging are dropped, so that the app need not wait them out.
-      for (const response of unanswered) response.destroy();
+      // Ends the requests that a timeout fault left pending. Resetting them would make Vite's proxy log a stack trace.
+      for (const response of unanswered) if (!response.headersSent) refuse(response, 504);
     },
     async close() {
       front.close().closeAllConnections();
