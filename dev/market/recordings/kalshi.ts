@@ -16,6 +16,7 @@ const market = z.looseObject({
   event_ticker: z.string(),
   last_price_dollars: z.string(),
   title: text,
+  yes_sub_title: text,
   rules_primary: text,
   rules_secondary: text,
 });
@@ -64,11 +65,13 @@ function factsOf(body: z.infer<typeof market>): Pick<Market, 'key' | 'rule'> & P
   };
 }
 
-/** What the titles of an event's markets have in common stands in for the title of the event. */
-function sharedTitle(titles: string[]): string {
-  const [first = [], ...others] = titles.map((title) => title.split(' '));
-  const shared = first.map((word) => (others.every((words) => words.includes(word)) ? word : '…'));
-  return shared.join(' ').replace(/…( …)+/g, '…');
+/** A title for an event that was not recorded: the words that its markets' titles share. */
+function inferEventTitle(markets: z.infer<typeof market>[]): string {
+  const [first = [], ...others] = markets.map(({ title, event_ticker }) => (title ?? event_ticker).split(' '));
+  const sharedWords = first.map((word) => (others.every((words) => words.includes(word)) ? word : '…'));
+  // Titles such as "Kawa wins" and "Bencic wins" differ in their subject, so the shared words identify nothing.
+  if (sharedWords[0] === '…') return markets.map(({ yes_sub_title, title }) => yes_sub_title ?? title).join(' vs. ');
+  return sharedWords.join(' ').replace(/…( …)+/g, '…');
 }
 
 function collectListings(recordings: Recording[], collection: Collection): void {
@@ -96,7 +99,7 @@ function collectListings(recordings: Recording[], collection: Collection): void 
   for (const { body, madeAt } of having(recordings, SHAPES.markets)) {
     const byEvent = groupBy(shiftTo(body, collection.now, DAY), ({ event_ticker }) => event_ticker);
     for (const [key, markets] of Object.entries(byEvent)) {
-      const title = sharedTitle(markets.map((one) => one.title ?? key));
+      const title = inferEventTitle(markets);
       const parent = collection.event(key, { title, series: seriesFor(key.replace(/-.*/, ''), {}) });
       for (const one of markets) collection.add(parent, factsOf(one), one, madeAt);
     }
