@@ -4,7 +4,7 @@ import { describe, startMarket } from './cli/market';
 import { CannotStart, readOptions } from './cli/options';
 import { BadRecordings } from './market/recordings/files';
 
-// Everything runs in this one process and keeps nothing worth saving, so leaving it stops it all.
+// Everything runs in this one process and has nothing to flush, so exiting stops it all.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
 try {

@@ -1,12 +1,16 @@
 import type { Stock } from '../market/floor/floor';
 import type { Data, Options } from './options';
 
+import { join } from 'node:path';
+
 import { fixtures } from '../market/fixtures/fixtures';
 import { generated } from '../market/generator/generated';
 import { startLive } from '../market/live';
 import { recorded } from '../market/recordings/recorded';
 import { startStandIn } from '../market/standIn';
 import { CannotStart, portInUse } from './options';
+
+const DATA_DIRECTORY = join(import.meta.dirname, '../../.data/dev');
 
 export function describe(data: Data): string {
   switch (data.origin) {
@@ -33,7 +37,13 @@ export async function startMarket({ data, server: address }: Options, env: NodeJ
   try {
     return data.origin === 'live'
       ? await startLive(env, address)
-      : await startStandIn({ stock: stockFor(data), origin: data.origin, drift: data.origin !== 'recorded', address });
+      : await startStandIn({
+          stock: stockFor(data),
+          origin: data.origin,
+          drift: data.origin !== 'recorded',
+          commandLogPath: join(DATA_DIRECTORY, `${data.origin}-commands.jsonl`),
+          address,
+        });
   } catch (cause) {
     const { code, syscall } = cause as NodeJS.ErrnoException;
     if (code === 'EADDRINUSE') throw portInUse('SERVER_PORT', address.port);

@@ -30,7 +30,7 @@ const levels = z.array(z.object({ price, size: z.number().positive() }));
 const onQuestion = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
   z.strictObject({ type: z.literal(type), id: marketIdSchema, ...shape });
 
-const questionCommandSchema = z.discriminatedUnion('type', [
+export const questionCommandSchema = z.discriminatedUnion('type', [
   onQuestion('close', {}),
   onQuestion('reopen', {}),
   onQuestion('settle', { result: z.enum(['yes', 'no', 'void']) }),

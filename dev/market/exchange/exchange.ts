@@ -16,6 +16,7 @@ import { SOURCE_NAMES } from '@foreword/domain/market';
 import { CommandRefused } from '../commands';
 import { fixtures } from '../fixtures/fixtures';
 import { changeFor } from '../floor/changes';
+import { openCommandLog } from '../floor/commandLog';
 import { startDrift } from '../floor/drift';
 import { Floor } from '../floor/floor';
 import { MISBEHAVIOURS } from './faults';
@@ -34,6 +35,8 @@ export interface ExchangeOptions {
   clock?: Clock;
   /** Whether prices wander and trades arrive by themselves. */
   drift?: boolean;
+  /** A file that records the commands on questions, which the next start replays. */
+  commandLogPath?: string;
 }
 
 export interface Exchange {
@@ -60,8 +63,10 @@ function toRefusal(error: unknown, host: Host): Refusal {
 
 /** Starts both sources' hosts on one loopback port. They speak the real wire formats, awkward parts included. */
 export async function startExchange(options: ExchangeOptions = {}): Promise<Exchange> {
-  const { stock = fixtures, clock = Date, drift = false } = options;
+  const { stock = fixtures, clock = Date, drift = false, commandLogPath } = options;
   const floor = new Floor(stock, clock);
+  const commandLog = commandLogPath === undefined ? undefined : openCommandLog(commandLogPath);
+  commandLog?.replay(floor);
   let injected: { fault: ExchangeFault; source?: SourceName } | null = null;
   const requests = new Map<string, number>();
 
@@ -92,10 +97,15 @@ export async function startExchange(options: ExchangeOptions = {}): Promise<Exch
     if ('id' in given) {
       const market = floor.find(given.id);
       if (!market) throw new CommandRefused(`The stand-in has no question ${given.id}.`);
-      return floor.change(market, changeFor(given, market, clock.now()));
+      const time = clock.now();
+      floor.change(market, changeFor(given, market, time));
+      return commandLog?.append(given, time);
     }
     injected = given.type === 'fault' && given.at === 'exchange' ? given : null;
-    if (given.type === 'reset') floor.reset();
+    if (given.type === 'reset') {
+      floor.reset();
+      commandLog?.clear();
+    }
   }
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
