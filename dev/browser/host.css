@@ -31,6 +31,19 @@ body,
   -webkit-font-smoothing: antialiased;
 }
 
+/* With a cold cache, Vite takes a while to compile the app. */
+#root:empty::before {
+  content: 'Starting Foreword… The first start takes longest.';
+  margin: auto;
+  font: 15px system-ui;
+}
+
+/* Dragging across a phone's control selects no text. */
+.phone :is(button, [role='radio'], [role='tab']) {
+  -webkit-user-select: none;
+  user-select: none;
+}
+
 /* A phone has no scroll bars, and its fields show focus in their own border. */
 * {
   scrollbar-width: none;

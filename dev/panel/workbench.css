@@ -55,6 +55,20 @@
     border: 1px solid var(--line);
     border-radius: 36px;
 
+    /* Extends a sheet's scrim, the element before its dialog, over the status bar. */
+    &::before {
+      content: '';
+      position: absolute;
+      inset: 0 0 auto;
+      height: var(--space-xl);
+      background: var(--scrim);
+      opacity: 0;
+    }
+    &:has(div + [role='dialog'])::before {
+      opacity: 1;
+      transition: opacity var(--duration-slide) ease-in-out;
+    }
+
     &::after {
       content: '';
       position: absolute;
