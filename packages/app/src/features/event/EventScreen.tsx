@@ -24,12 +24,14 @@ export function EventScreen({ route }: ScreenProps<'Event'>) {
   const navigation = useNavigation();
   const outcomes = useMarket('outcomes', { eventId: route.params.eventId });
   const sample = outcomes.data?.items[0];
+  // A one-off event has its series' title, which the heading below already shows.
+  const headerTitle = sample && sample.seriesTitle !== sample.eventTitle ? sample.seriesTitle : strings.event.title;
   const openSeries = ({ seriesId, seriesTitle }: Question) =>
     navigation.navigate('Series', { seriesId, title: seriesTitle }, { pop: true });
 
   return (
     <Screen>
-      <PageHeader title={sample?.seriesTitle ?? strings.event.title}>
+      <PageHeader title={headerTitle}>
         {sample && <IconButton icon={Library} label={strings.event.wholeSeries} onPress={() => openSeries(sample)} />}
         <RefreshButton />
       </PageHeader>
