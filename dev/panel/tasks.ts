@@ -4,8 +4,8 @@ import { mapValues } from 'es-toolkit';
 
 import { MarketError } from '../../packages/app/src/ports/market';
 import { DiskFull } from '../../packages/app/src/ports/storage';
-import { confirm } from '../../packages/app/src/ui/sheets/confirm';
 import { $switches } from '../browser/switches';
+import { askResetScope } from './askResetScope';
 import { sendCommand } from './control';
 import { loadTrackRecord } from './trackRecord/load';
 
@@ -23,14 +23,9 @@ export async function addTrackRecord(services: Services): Promise<string> {
 }
 
 export async function resetEverything({ dossiers }: Services): Promise<string> {
-  const deletesDossiers =
-    dossiers.$all.get().length > 0 &&
-    (await confirm({
-      title: 'Delete the dossiers too?',
-      body: 'The questions, switches and faults go back to how they began. Deleting every dossier and draft in this browser as well cannot be undone.',
-      action: 'Delete them',
-      cancel: 'Keep them',
-    }));
+  const scope = dossiers.$all.get().length > 0 ? await askResetScope() : 'market';
+  if (scope === undefined) return 'Nothing was reset.';
+  const deletesDossiers = scope === 'marketAndDossiers';
 
   $switches.set(mapValues($switches.get(), () => false));
   if (deletesDossiers) await dossiers.removeAll();

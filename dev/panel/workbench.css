@@ -83,6 +83,12 @@
     display: flex;
     width: 360px;
     max-height: var(--bench-height);
+
+    /* In a short window the panel scrolls, and its scroll bar stays clear of the controls. */
+    & > .panel {
+      margin-right: calc(-1 * var(--space-lg));
+      padding-right: var(--space-lg);
+    }
   }
 }
 
