@@ -32,6 +32,8 @@ export const record = {
     saved: (dossiers: number, photos: number) =>
       `Backed up ${dossierCount(dossiers)}${photos > 0 ? ` and ${plural(photos, 'photo')}` : ''}.`,
     missingPhotos: (count: number) => `${plural(count, 'photo is', 'photos are')} no longer on this device.`,
+    unreadableRecords: (count: number) =>
+      `${plural(count, 'record')} that could not be read ${count === 1 ? 'is' : 'are'} not in it.`,
     offer: 'A month’s work has no backup.',
     dismissOffer: 'Not now',
   },

@@ -23,9 +23,14 @@ export async function runBackup(services: Services) {
   const summary = await runTask(words.backup.task, (startStage) => saveBackup(services, startStage));
   if (!summary) return;
   const { dossierCount, photoCount, missingPhotoCount } = summary;
-  const message = words.backup.saved(dossierCount, photoCount);
+  const unreadableCount = services.dossiers.countSetAside();
+  const sentences = [
+    words.backup.saved(dossierCount, photoCount),
+    missingPhotoCount > 0 && words.backup.missingPhotos(missingPhotoCount),
+    unreadableCount > 0 && words.backup.unreadableRecords(unreadableCount),
+  ];
   services.haptics.success();
-  showToast(missingPhotoCount > 0 ? `${message} ${words.backup.missingPhotos(missingPhotoCount)}` : message);
+  showToast(sentences.filter(Boolean).join(' '));
 }
 
 const showPreview = (preview: RestorePreview) =>
