@@ -44,7 +44,7 @@ export class Store {
   add(listing: Listing) {
     const news = this.newsIn(listing);
     this.catalogue.merge(news);
-    this.offerToVault(news);
+    this.updateVault(news);
   }
 
   /** Takes news of some questions. Only the open list adds an event to the catalogue, or rewords its heading. */
@@ -58,7 +58,7 @@ export class Store {
 
     if (held) return this.add({ ...held, outcomes: news.outcomes });
     for (const { id } of news.outcomes) this.catalogue.removeQuestion(id);
-    this.offerToVault(news);
+    this.updateVault(news);
   }
 
   /** Only for a question that its source says it does not have. */
@@ -83,7 +83,7 @@ export class Store {
     return { ...listing, outcomes: listing.outcomes.filter((outcome) => !isOvertaken(outcome)) };
   }
 
-  private offerToVault(listing: Listing) {
-    for (const outcome of listing.outcomes) this.vault.offer(listing, outcome);
+  private updateVault(listing: Listing) {
+    for (const outcome of listing.outcomes) this.vault.upsert(listing, outcome);
   }
 }

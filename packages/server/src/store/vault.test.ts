@@ -14,7 +14,7 @@ const settling = (count, seriesKey, category, volumeOf, at = NOW) =>
 
 function vaultOf(offers, clock = { now: () => NOW }) {
   const vault = new Vault(clock);
-  for (const [event, outcome] of offers) vault.offer(event, outcome);
+  for (const [event, outcome] of offers) vault.upsert(event, outcome);
   return vault;
 }
 const placesBySeries = (vault) => countBy([...vault.entries()], ({ seriesId }) => seriesId);
@@ -47,6 +47,16 @@ describe('the Vault', () => {
       }),
       { seed: 1, numRuns: 20 },
     );
+  });
+
+  it("keeps an exclusive event's winner even when every loser traded more", () => {
+    const losers = range(20).map((index) => aSettledOutcome(`LOSER${index}`, NOW, { result: 'no' }));
+    const winner = aSettledOutcome('WINNER', NOW, { totalVolume: 1 });
+    const event = aListing('RACE', [...losers, winner], { exclusive: true });
+
+    const vault = vaultOf(event.outcomes.map((outcome) => [event, outcome]));
+
+    expect(vault.has(winner.id)).toBe(true);
   });
 
   it('lets a day go after 90 days', () => {

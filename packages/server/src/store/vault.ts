@@ -1,10 +1,10 @@
 import type { Question } from '@foreword/domain/market';
 import type { Clock, Instant } from '@foreword/domain/time';
-import type { Outcome } from '../sources/source';
+import type { Listing, Outcome } from '../sources/source';
 import type { Heading } from './events';
 import type { Packed } from './packed';
 
-import { minBy, pull } from 'es-toolkit';
+import { minBy, pull, sumBy } from 'es-toolkit';
 
 import { DAY } from '@foreword/domain/time';
 import { compareText, toQuestion } from './events';
@@ -20,7 +20,7 @@ export interface VaultPlace {
 
 export interface VaultEntry
   extends VaultPlace, Pick<Question, 'seriesId' | 'seriesTitle' | 'category' | 'result' | 'fetchedAt'> {
-  totalVolume: number;
+  rankingVolume: number;
   packed: Packed<Question>;
 }
 
@@ -29,13 +29,20 @@ const dayOf = (time: Instant | number) => Math.floor(new Date(time).getTime() / 
 const newestFirst = (a: VaultPlace, b: VaultPlace) =>
   compareText(b.settledAt, a.settledAt) || compareText(a.eventId, b.eventId) || compareText(a.id, b.id);
 
-/** The entry that a newcomer from this event must outdo, once the day has no room for it. */
-function weakestRival(day: VaultEntry[], { category, seriesId }: Heading) {
-  const inCategory = day.filter((entry) => entry.category === category);
+/** Returns the entry that a question of this event would replace, or undefined while the day is within its limits. */
+function findEvictionCandidate(dayEntries: VaultEntry[], { category, seriesId }: Heading) {
+  const inCategory = dayEntries.filter((entry) => entry.category === category);
   const inSeries = inCategory.filter((entry) => entry.seriesId === seriesId);
-  const leastTraded = (entries: VaultEntry[]) => minBy(entries, ({ totalVolume }) => totalVolume);
-  if (inSeries.length >= VAULT_LIMITS.perSeries) return leastTraded(inSeries);
-  return inCategory.length >= VAULT_LIMITS.perCategory ? leastTraded(inCategory) : undefined;
+  const findLeastTraded = (entries: VaultEntry[]) => minBy(entries, ({ rankingVolume }) => rankingVolume);
+  if (inSeries.length >= VAULT_LIMITS.perSeries) return findLeastTraded(inSeries);
+  return inCategory.length >= VAULT_LIMITS.perCategory ? findLeastTraded(inCategory) : undefined;
+}
+
+/** An exclusive event's winner is ranked on the event's volume, so that its losers are evicted before it. */
+function getRankingVolume({ exclusive, outcomes }: Listing, outcome: Outcome) {
+  return exclusive && outcome.result === 'yes'
+    ? sumBy(outcomes, ({ totalVolume }) => totalVolume)
+    : outcome.totalVolume;
 }
 
 /**
@@ -70,19 +77,21 @@ export class Vault {
     }
   }
 
-  /** Takes the source's latest word on a question, so a corrected result replaces the old and a withdrawn one leaves. */
-  offer(event: Heading, outcome: Outcome) {
-    const { id, status, settledAt, result, totalVolume, fetchedAt } = outcome;
+  /** Inserts or updates `outcome`, one of `event.outcomes`. One that is no longer settled is removed. */
+  upsert(event: Listing, outcome: Outcome) {
+    const { id, status, settledAt, result, fetchedAt } = outcome;
+    // An update may list fewer of the event's outcomes than the first listing did.
+    const rankingVolume = Math.max(getRankingVolume(event, outcome), this.byId.get(id)?.rankingVolume ?? 0);
     this.remove(id);
     if (status !== 'settled' || settledAt === null || this.isExpired(dayOf(settledAt))) return;
 
-    const rival = weakestRival(this.byDay.get(dayOf(settledAt)) ?? [], event);
-    if (rival && rival.totalVolume >= totalVolume) return;
-    if (rival) this.remove(rival.id);
+    const evictionCandidate = findEvictionCandidate(this.byDay.get(dayOf(settledAt)) ?? [], event);
+    if (evictionCandidate && evictionCandidate.rankingVolume >= rankingVolume) return;
+    if (evictionCandidate) this.remove(evictionCandidate.id);
 
     const { id: eventId, seriesId, seriesTitle, category } = event;
     const packed = pack([toQuestion(event, outcome)]);
-    this.put({ id, eventId, seriesId, seriesTitle, category, result, settledAt, totalVolume, fetchedAt, packed });
+    this.put({ id, eventId, seriesId, seriesTitle, category, result, settledAt, rankingVolume, fetchedAt, packed });
   }
 
   put(entry: VaultEntry) {
