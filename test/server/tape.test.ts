@@ -17,6 +17,14 @@ describe.each([QUESTIONS.fedCut, QUESTIONS.tradeDeal])('the tape of %s', (id) =>
     expect(day.at(-1).createdAt >= toInstant(clock.now() - DAY)).toBe(true);
   });
 
+  it('treats empty side and cursor parameters as absent', async () => {
+    const { get, call } = await startRig();
+
+    const response = await get(`/questions/${id}/trades?side=&cursor=`);
+
+    expect(await response.json()).toEqual(await call('trades', { id }));
+  });
+
   it.each([undefined, 'no'])('has no repeat and no gap while trades arrive (side: %s)', async (side) => {
     const { clock, everyPage, exchange } = await startRig();
     exchange.command({ type: 'clearTrades', id });

@@ -8,6 +8,7 @@ import { parse as parseQuery } from 'node:querystring';
 import { constants } from 'node:zlib';
 
 import { normalizeIP } from '@fastify/rate-limit';
+import { omitBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
 import { API } from '@foreword/domain/market';
@@ -60,7 +61,7 @@ export function addApiRoutes(app: FastifyInstance, parts: Parts) {
       const ready = answers.get(request.url);
       if (ready) return sendAnswer(request, reply, ready);
 
-      const query = parseQuery(request.query.unparsed ?? '');
+      const query = omitBy(parseQuery(request.query.unparsed ?? ''), (value) => value === '');
       const name = chooseCall(names, query);
       const prepare = () => runCall(calls, name, { ...query, ...request.params }, normalizeIP(request.ip));
       return answers
