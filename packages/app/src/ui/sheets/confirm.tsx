@@ -9,17 +9,16 @@ interface Confirmation {
   body: string;
   /** The words on the button that cannot be undone. */
   action: string;
-  cancel?: string;
 }
 
-export async function confirm({ title, body, action, cancel = strings.common.cancel }: Confirmation): Promise<boolean> {
+export async function confirm({ title, body, action }: Confirmation): Promise<boolean> {
   const answer = await present<true>((close) => (
     <Sheet
       title={title}
       actions={
         <>
           <Button kind="danger" label={action} onPress={() => close(true)} />
-          <Button kind="secondary" label={cancel} onPress={() => close()} />
+          <Button kind="secondary" label={strings.common.cancel} onPress={() => close()} />
         </>
       }
     >
