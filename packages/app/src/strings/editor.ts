@@ -26,8 +26,6 @@ const faults: Record<Fault, string> = {
 
 export const editor = {
   title: 'Dossier',
-  closes: (day: string) => `Closes ${day}`,
-  dueToClose: (day: string) => `Was due to close ${day}`,
   menu: 'Dossier options',
   countOf: (count: number, limit: number) => `${formatCount(count)} of ${formatCount(limit)}`,
   faults,

@@ -11,6 +11,7 @@ function formatOrdinal(rank: number) {
 export const question = {
   title: 'Question',
   closes: (when: string) => `Closes ${when}`,
+  wasDueToClose: (when: string) => `Was due to close ${when}`,
   noCloseTime: 'No close time set',
   awaitingResult: 'Awaiting its result',
   awaitingResultSince: (when: string) => `Awaiting its result since ${when}`,

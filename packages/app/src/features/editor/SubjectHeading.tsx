@@ -27,7 +27,9 @@ export function SubjectHeading({ subject, dossier, question }: SubjectHeadingPro
     const hasEnded = dossier?.counterpointLockedAt || dossier?.unlisted || (question && question.status !== 'open');
     if (hasEnded || subject.closeTime === null) return undefined;
     const day = dates.day(subject.closeTime);
-    return Date.parse(subject.closeTime) > clock.now() ? strings.editor.closes(day) : strings.editor.dueToClose(day);
+    return Date.parse(subject.closeTime) > clock.now()
+      ? strings.question.closes(day)
+      : strings.question.wasDueToClose(day);
   }
 
   const outcome = outcomeName(subject);

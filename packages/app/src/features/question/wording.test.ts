@@ -12,6 +12,11 @@ describe('describeTiming', () => {
     expect(describeTiming(aQuestion({ closeTime: null }), dates)).toBe('No close time set');
   });
 
+  it('uses the past tense for an open question whose close time has passed', () => {
+    const question = aQuestion({ closeTime: toInstant(NOW - DAY) });
+    expect(describeTiming(question, dates)).toBe(`Was due to close ${dates.dayAndTime(NOW - DAY)}`);
+  });
+
   it('dates the close of a closed question', () => {
     const question = aQuestion({ status: 'closed', closeTime: toInstant(NOW - DAY) });
     expect(describeTiming(question, dates)).toBe(`Awaiting its result since ${dates.dayAndTime(NOW - DAY)}`);

@@ -12,10 +12,13 @@ export const getOutcomeSubtitle = (question: Question): string | undefined =>
 
 export function describeTiming({ status, closeTime, settledAt, fetchedAt }: Question, dates: DateFormats) {
   if (status === 'settled') return settledAt && words.settled(dates.dayAndTime(settledAt));
-  if (status === 'open') return closeTime ? words.closes(dates.dayAndTime(closeTime)) : words.noCloseTime;
-  // A question that closes early can keep its scheduled `closeTime`.
-  const hasCloseTimePassed = closeTime !== null && closeTime <= fetchedAt;
-  return hasCloseTimePassed ? words.awaitingResultSince(dates.dayAndTime(closeTime)) : words.awaitingResult;
+  if (closeTime === null) return status === 'open' ? words.noCloseTime : words.awaitingResult;
+
+  // A question can close before its scheduled `closeTime`, or stay open after it.
+  const hasCloseTimePassed = closeTime <= fetchedAt;
+  const closeLabel = dates.dayAndTime(closeTime);
+  if (status === 'open') return hasCloseTimePassed ? words.wasDueToClose(closeLabel) : words.closes(closeLabel);
+  return hasCloseTimePassed ? words.awaitingResultSince(closeLabel) : words.awaitingResult;
 }
 
 /** Only an open, priced outcome has a rank. The server lists those first, highest price first. */
