@@ -2,6 +2,7 @@ import type { Dossier } from '@foreword/domain/dossier';
 import type { Readings } from '@foreword/domain/reckoning';
 import type { FlashListProps } from '@shopify/flash-list';
 
+import { StyleSheet } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
 import { EndOfPage } from '../../ui/Screen';
@@ -29,8 +30,11 @@ export function DossierRows({ dossiers, newIds, readings = 'final', ...parts }: 
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      contentContainerStyle={dossiers.length === 0 ? styles.emptyContent : undefined}
       ListFooterComponent={EndOfPage}
       {...parts}
     />
   );
 }
+
+const styles = StyleSheet.create({ emptyContent: { flexGrow: 1 } });
