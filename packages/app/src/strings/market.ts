@@ -22,6 +22,7 @@ export const market = {
   /** A bare 0 beside a price reads as part of it. */
   noChange: '±0',
   closes: (...days: string[]) => `Closes ${days.join(' to ')}`,
+  wasDueToClose: (...days: string[]) => `Was due to close ${days.join(' to ')}`,
   tradedToday: (volume: number) => `${formatCompact(volume)} traded today`,
   spoken: {
     price: (price: number | null) => (price === null ? 'no price' : `price ${price}`),

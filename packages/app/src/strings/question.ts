@@ -10,8 +10,6 @@ function formatOrdinal(rank: number) {
 
 export const question = {
   title: 'Question',
-  closes: (when: string) => `Closes ${when}`,
-  wasDueToClose: (when: string) => `Was due to close ${when}`,
   noCloseTime: 'No close time set',
   awaitingResult: 'Awaiting its result',
   awaitingResultSince: (when: string) => `Awaiting its result since ${when}`,
@@ -27,7 +25,7 @@ export const question = {
   yourReading: 'Your reading',
   traded: (volume: number) => `${volume === 0 ? 'None' : formatCompact(volume)} traded in 24h`,
 
-  depth: { label: 'Depth', detail: 'Standing interest' },
+  depth: { label: 'Depth', detail: 'Standing bids' },
   tape: { label: 'Tape', detail: 'Crossed today' },
   updated: (time: string) => `Updated ${time}`,
 

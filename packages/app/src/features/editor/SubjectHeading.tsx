@@ -4,6 +4,7 @@ import type { Question } from '@foreword/domain/market';
 import { flagsOf, stateOf } from '@foreword/domain/dossier';
 import { toCalendarDate } from '@foreword/domain/time';
 import { FlagBadges } from '../../dossiers/FlagBadges';
+import { describeCloseTimes } from '../../format/closeTimes';
 import { dotted, outcomeName } from '../../format/question';
 import { StatusBadge } from '../../market/parts/badges';
 import { useServices } from '../../services/context';
@@ -26,10 +27,7 @@ export function SubjectHeading({ subject, dossier, question }: SubjectHeadingPro
   function describeCloseTime() {
     const hasEnded = dossier?.counterpointLockedAt || dossier?.unlisted || (question && question.status !== 'open');
     if (hasEnded || subject.closeTime === null) return undefined;
-    const day = dates.day(subject.closeTime);
-    return Date.parse(subject.closeTime) > clock.now()
-      ? strings.question.closes(day)
-      : strings.question.wasDueToClose(day);
+    return describeCloseTimes([subject.closeTime], clock.now(), dates.day);
   }
 
   const outcome = outcomeName(subject);

@@ -1,8 +1,8 @@
 import type { Question } from '@foreword/domain/market';
 
 import { StyleSheet } from 'react-native';
-import { uniq } from 'es-toolkit';
 
+import { describeCloseTimes } from '../../format/closeTimes';
 import { dotted } from '../../format/question';
 import { useServices } from '../../services/context';
 import { strings } from '../../strings';
@@ -14,15 +14,15 @@ import { closingSpan } from './ranking';
 
 /** Every outcome carries its event's title and category, so `sample` can be any of them. */
 export function EventHeading({ sample, outcomes }: { sample: Question; outcomes: Question[] }) {
-  const { dates } = useServices();
-  const closeDays = uniq(closingSpan(outcomes).map(dates.day));
+  const { dates, clock } = useServices();
+  const closeTimes = closingSpan(outcomes);
   const isOpen = outcomes.some(({ status }) => status === 'open');
   return (
     <Column inset gap="xs" style={styles.heading}>
       <Text variant="caption" tone="muted">
         {dotted(
           sample.category,
-          closeDays.length > 0 && strings.market.closes(...closeDays),
+          closeTimes.length > 0 && describeCloseTimes(closeTimes, clock.now(), dates.day),
           strings.common.source[sample.source],
         )}
       </Text>

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { range } from 'es-toolkit';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
+import { describeCloseTimes } from '../../format/closeTimes';
 import { dotted } from '../../format/question';
 import { OutcomeLink } from '../../market/parts/OutcomeLink';
 import { memoRow } from '../../market/parts/rows';
@@ -28,7 +29,7 @@ interface EventCardProps {
 /** An event and its top three outcomes. The heading opens the event, and each outcome its question. */
 export const EventCard = memoRow(function EventCard({ event, isSearchResult }: EventCardProps) {
   const styles = useStyles();
-  const { dates } = useServices();
+  const { dates, clock } = useServices();
   const navigation = useNavigation();
   const { id, title, status, closeTime, volume24h, outcomeCount, topOutcomes } = event;
   const settledAt = status === 'settled' && topOutcomes[0]?.settledAt;
@@ -47,7 +48,7 @@ export const EventCard = memoRow(function EventCard({ event, isSearchResult }: E
             <Text variant="caption" tone="muted">
               {dotted(
                 outcomeCount > 1 && strings.event.outcomes(outcomeCount),
-                status === 'open' && closeTime && strings.market.closes(dates.day(closeTime)),
+                status === 'open' && closeTime && describeCloseTimes([closeTime], clock.now(), dates.day),
                 status === 'open' && volume24h > 0 && strings.market.tradedToday(volume24h),
                 settledAt && strings.event.settledOn(dates.day(settledAt)),
               )}

@@ -1,6 +1,7 @@
 import type { Question } from '@foreword/domain/market';
 import type { DateFormats } from '../../format/dates';
 
+import { describeCloseTimes } from '../../format/closeTimes';
 import { outcomeName } from '../../format/question';
 import { strings } from '../../strings';
 
@@ -13,12 +14,9 @@ export const getOutcomeSubtitle = (question: Question): string | undefined =>
 export function describeTiming({ status, closeTime, settledAt, fetchedAt }: Question, dates: DateFormats) {
   if (status === 'settled') return settledAt && words.settled(dates.dayAndTime(settledAt));
   if (closeTime === null) return status === 'open' ? words.noCloseTime : words.awaitingResult;
-
-  // A question can close before its scheduled `closeTime`, or stay open after it.
-  const hasCloseTimePassed = closeTime <= fetchedAt;
-  const closeLabel = dates.dayAndTime(closeTime);
-  if (status === 'open') return hasCloseTimePassed ? words.wasDueToClose(closeLabel) : words.closes(closeLabel);
-  return hasCloseTimePassed ? words.awaitingResultSince(closeLabel) : words.awaitingResult;
+  if (status === 'open') return describeCloseTimes([closeTime], Date.parse(fetchedAt), dates.dayAndTime);
+  // A question can close before its scheduled `closeTime`.
+  return closeTime <= fetchedAt ? words.awaitingResultSince(dates.dayAndTime(closeTime)) : words.awaitingResult;
 }
 
 /** Only an open, priced outcome has a rank. The server lists those first, highest price first. */
