@@ -52,7 +52,7 @@ const pixels = fc.integer({ min: 1, max: 4000 });
 const clipping = object({ id, width: pixels, height: pixels, caption: text, createdAt: instant });
 const citation = object({ id, title: text, url: nullable(fc.webUrl()), note: text });
 
-const dossierWith = (tags) =>
+const createDossierArbitrary = (tags) =>
   object({
     id,
     question,
@@ -79,7 +79,11 @@ export const arbitraryRecord = fc
   .chain((tags) =>
     object({
       tags: fc.constant(tags),
-      dossiers: fc.uniqueArray(dossierWith(tags), { minLength: 1, maxLength: 6, selector: (d) => d.question.id }),
+      dossiers: fc.uniqueArray(createDossierArbitrary(tags), {
+        minLength: 1,
+        maxLength: 6,
+        selector: (d) => d.question.id,
+      }),
       photoBytes: fc.uint8Array({ maxLength: 64 }),
     }),
   );

@@ -74,13 +74,13 @@ async function restoreUntilPowerCut(device, backup, allowedCallCount) {
 }
 
 /** Gives the first dossier so many revisions that storing the record takes more than one transaction. */
-function withLongHistory({ dossiers: [first, ...others], ...record }) {
+function addLongHistory({ dossiers: [first, ...others], ...record }) {
   return { ...record, dossiers: [{ ...first, revisions: Array(400).fill(first.revisions[0]) }, ...others] };
 }
 
 it('a restore cut off at any call leaves each question with its old dossier or its new one, whole', async () => {
   let interruptionCount = 0;
-  const property = fc.asyncProperty(arbitraryRecord, arbitraryRecord.map(withLongHistory), async (local, other) => {
+  const property = fc.asyncProperty(arbitraryRecord, arbitraryRecord.map(addLongHistory), async (local, other) => {
     const device = await launchWith(local);
     const backup = await (await launchWith(other)).backUp();
     const before = await readWholeDossiers(device);

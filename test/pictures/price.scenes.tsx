@@ -9,10 +9,10 @@ import { PriceChartLayers } from '../../packages/app/src/features/priceHistory/P
 import { buildPriceSeries } from '../../packages/app/src/features/priceHistory/series';
 import { buildHistory } from '../charts/builders';
 
-const daysAgo = (dayCount) => NOW - dayCount * DAY;
+const getTimeDaysAgo = (dayCount) => NOW - dayCount * DAY;
 
 const RISING_POINTS = range(241).map((index) => [
-  daysAgo(30) + index * 3 * HOUR,
+  getTimeDaysAgo(30) + index * 3 * HOUR,
   Math.round(40 + index / 11 + 4 * Math.sin(index / 17) + 1.5 * Math.sin(index / 3)),
 ]);
 
@@ -36,8 +36,8 @@ const createScene = ({ width, fontScale, ...props }) => ({
 });
 
 const MONTH_PROPS = {
-  dossier: revised(aDossier({ at: daysAgo(17), reading: 55 }), { at: daysAgo(8), reading: 70 }),
-  time: daysAgo(14),
+  dossier: revised(aDossier({ at: getTimeDaysAgo(17), reading: 55 }), { at: getTimeDaysAgo(8), reading: 70 }),
+  time: getTimeDaysAgo(14),
 };
 
 export const scenes = {
@@ -47,21 +47,21 @@ export const scenes = {
     fontScale: 2,
     dayCount: 1,
     uses24Hours: false,
-    dossier: aDossier({ at: daysAgo(3), reading: 64 }),
+    dossier: aDossier({ at: getTimeDaysAgo(3), reading: 64 }),
     time: NOW,
   }),
   'price-gaps': createScene({
     dayCount: 7,
     points: [
-      [daysAgo(1), 100],
-      [daysAgo(9), 12],
-      [daysAgo(5), 0],
-      [daysAgo(4.5), 35],
+      [getTimeDaysAgo(1), 100],
+      [getTimeDaysAgo(9), 12],
+      [getTimeDaysAgo(5), 0],
+      [getTimeDaysAgo(4.5), 35],
     ],
   }),
-  'price-constant': createScene({ points: [[daysAgo(30), 23]] }),
-  'price-one-point': createScene({ points: [[daysAgo(2), 58]] }),
-  'price-empty': createScene({ points: [], dossier: aDossier({ at: daysAgo(20), reading: 50 }) }),
+  'price-constant': createScene({ points: [[getTimeDaysAgo(30), 23]] }),
+  'price-one-point': createScene({ points: [[getTimeDaysAgo(2), 58]] }),
+  'price-empty': createScene({ points: [], dossier: aDossier({ at: getTimeDaysAgo(20), reading: 50 }) }),
 };
 
 /** Variants of `price-month` that each lack one line. None may match its baseline. */

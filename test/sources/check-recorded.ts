@@ -6,21 +6,21 @@ import { join } from 'node:path';
 import { isSound, observe } from '@foreword/server/probe/probe';
 import { describeFinding } from '@foreword/server/probe/report';
 import { KALSHI } from './kalshi';
+import { startMockServer } from './mockServer';
 import { POLYMARKET } from './polymarket';
 import { REPLAYS } from './replays';
-import { startWire } from './wire';
 
 async function check(venue, file: string, name: string) {
-  const wire = await startWire(venue.routes());
-  const source = venue.open(wire.url);
+  const mockServer = await startMockServer(venue.routes());
+  const source = venue.open(mockServer.url);
   const finding = await observe(source, name, async () => {
     const body = JSON.parse(readFileSync(file, 'utf8'));
     const replay = REPLAYS[venue.name].find(({ fits }) => fits(body));
     if (!replay) throw new Error('This is not the answer to any call that the adapter makes.');
-    await replay.run(body, source, wire.routes);
+    await replay.run(body, source, mockServer.routes);
   });
   await source.close();
-  wire.close();
+  mockServer.close();
   return finding;
 }
 

@@ -4,9 +4,9 @@ import { describe, expect, test } from 'vitest';
 import { DAY, toInstant } from '@foreword/domain/time';
 import { CursorRefused, SourceUnavailable } from '@foreword/server/sources/source';
 import { QUESTIONS } from '../../dev/market/samples';
-import { onExchange } from './exchange';
+import { openSourceOnExchange } from './exchange';
+import { collectListings, listOutcomes, listQuestionIds, NOW } from './mockServer';
 import { assertDepth, assertHistory, assertListings, assertTrades } from './wellFormed';
-import { idsIn, listingsOf, NOW, outcomesIn } from './wire';
 
 const today = { since: NOW - DAY };
 
@@ -17,8 +17,8 @@ describe.each([
   const unknownId = `${name}:999999999`;
 
   async function start(pace?) {
-    const { source, exchange } = await onExchange(name, pace);
-    const lookUp = async () => outcomesIn((await source.questions([id], 'reader')).found)[0];
+    const { source, exchange } = await openSourceOnExchange(name, pace);
+    const lookUp = async () => listOutcomes((await source.questions([id], 'reader')).found)[0];
     const command = (type: string, details = {}) => exchange.command({ type, id, ...details });
     const fault = (fault: string) => exchange.command({ type: 'fault', at: 'exchange', fault });
     return { source, exchange, lookUp, command, fault, question: await lookUp() };
@@ -26,10 +26,10 @@ describe.each([
 
   test('crawls each open question once, well formed, and skips none', async () => {
     const { source } = await start();
-    const listings = await listingsOf(source.crawlOpen());
+    const listings = await collectListings(source.crawlOpen());
     assertListings(listings);
-    expect(idsIn(listings)).toContain(id);
-    expect(new Set(idsIn(listings)).size).toBe(idsIn(listings).length);
+    expect(listQuestionIds(listings)).toContain(id);
+    expect(new Set(listQuestionIds(listings)).size).toBe(listQuestionIds(listings).length);
     expect(source.health()).toMatchObject({ state: 'up', lastAnswerAt: toInstant(NOW) });
     expect(source.health().recordsSkipped).toEqual({});
   });
@@ -39,7 +39,7 @@ describe.each([
     const [byId] = (await source.questions([id, id], 'unconfirmed')).found;
     const event = await source.event(byId.id);
     expect({ ...event, outcomes: event.outcomes.filter((outcome) => outcome.id === id) }).toEqual(byId);
-    expect(await listingsOf(source.crawlOpen())).toContainEqual(event);
+    expect(await collectListings(source.crawlOpen())).toContainEqual(event);
   });
 
   test.each(['yes', 'no', 'void'])('follows a question as it closes, settles %s and is archived', async (result) => {
@@ -49,7 +49,7 @@ describe.each([
 
     command('settle', { result });
     const settled = { id, status: 'settled', result, settledAt: toInstant(NOW), tradingEndedAt: toInstant(NOW) };
-    expect(outcomesIn(await listingsOf(source.crawlSettled(NOW)))).toMatchObject([settled]);
+    expect(listOutcomes(await collectListings(source.crawlSettled(NOW)))).toMatchObject([settled]);
 
     command('archive');
     expect(await lookUp()).toMatchObject(settled);
@@ -82,10 +82,10 @@ describe.each([
 
   test("lists a series' settled events", async () => {
     const { source } = await start();
-    const recent = await listingsOf(source.crawlSettled(NOW - 30 * DAY));
+    const recent = await collectListings(source.crawlSettled(NOW - 30 * DAY));
     const lists = await Promise.all(recent.map(({ seriesId }) => source.settledEvents(seriesId)));
     assertListings([...recent, ...lists.flat()]);
-    expect(new Set(outcomesIn(lists.flat()).map(({ status }) => status))).toEqual(new Set(['settled']));
+    expect(new Set(listOutcomes(lists.flat()).map(({ status }) => status))).toEqual(new Set(['settled']));
     lists.forEach((events, i) => expect(events.filter(({ seriesId }) => seriesId !== recent[i].seriesId)).toEqual([]));
   });
 
@@ -137,8 +137,8 @@ describe.each([
       command('settle', { result: 'yes' });
       const [event] = (await source.questions([id], 'reader')).found;
       fault(faultName);
-      await expect(listingsOf(source.crawlOpen())).rejects.toThrow(SourceUnavailable);
-      await expect(listingsOf(source.crawlSettled(0))).rejects.toThrow(SourceUnavailable);
+      await expect(collectListings(source.crawlOpen())).rejects.toThrow(SourceUnavailable);
+      await expect(collectListings(source.crawlSettled(0))).rejects.toThrow(SourceUnavailable);
       await expect(source.event(event.id)).rejects.toThrow(SourceUnavailable);
       await expect(source.settledEvents(event.seriesId)).rejects.toThrow(SourceUnavailable);
     });
@@ -163,6 +163,6 @@ describe.each([
   test('ends a crawl whose cursor loops with an error', async () => {
     const { source, fault } = await start();
     fault('loopingCursor');
-    await expect(listingsOf(source.crawlOpen())).rejects.toThrow('loop');
+    await expect(collectListings(source.crawlOpen())).rejects.toThrow('loop');
   });
 });

@@ -6,10 +6,10 @@ import { expect, test } from 'vitest';
 import { DAY } from '@foreword/domain/time';
 import { SourceUnavailable } from '@foreword/server/sources/source';
 import { KALSHI } from './kalshi';
+import { collectListings, NOW } from './mockServer';
+import { openSourceOnMockServer } from './mockSource';
 import { POLYMARKET } from './polymarket';
-import { scripted } from './scripted';
 import { assertDepth, assertHistory, assertListings, assertTrades } from './wellFormed';
-import { listingsOf, NOW } from './wire';
 
 const oddValue = fc.oneof(
   fc.constantFrom(undefined, null, '', ' ', '<b></b>', '[]', '["", ""]', '__proto__', 'constructor', 'x'.repeat(300)),
@@ -18,40 +18,41 @@ const oddValue = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
 );
 
-const pathsIn = (value, path = []) =>
+const listPaths = (value, path = []) =>
   Object.entries(typeof value === 'object' && value !== null ? value : {}).flatMap(([key, inner]) => [
     [...path, key],
-    ...pathsIn(inner, [...path, key]),
+    ...listPaths(inner, [...path, key]),
   ]);
 
-const unlessUnavailable = (call, check) => call.then(check, (error) => expect(error).toBeInstanceOf(SourceUnavailable));
+const checkUnlessUnavailable = (call, check) =>
+  call.then(check, (error) => expect(error).toBeInstanceOf(SourceUnavailable));
 
 test.each([KALSHI, POLYMARKET])(
   'whatever $name sends, a call gives sound records or says that it failed',
   async (venue) => {
-    const { source, wire } = await scripted(venue);
+    const { source, mockServer } = await openSourceOnMockServer(venue);
     const { question } = venue;
-    const damage = fc.array(fc.tuple(fc.constantFrom(...pathsIn(venue.routes())), oddValue), {
+    const damage = fc.array(fc.tuple(fc.constantFrom(...listPaths(venue.routes())), oddValue), {
       minLength: 2,
       maxLength: 6,
     });
 
     await fc.assert(
       fc.asyncProperty(damage, async (changes) => {
-        Object.assign(wire.routes, venue.routes());
-        for (const [path, value] of changes) set(wire.routes, path, structuredClone(value));
+        Object.assign(mockServer.routes, venue.routes());
+        for (const [path, value] of changes) set(mockServer.routes, path, structuredClone(value));
         source.reset();
 
         await Promise.all([
           source.questions([question.id], 'reader').then(({ found }) => assertListings(found)),
-          unlessUnavailable(source.series(), noop),
-          unlessUnavailable(listingsOf(source.crawlOpen()), assertListings),
-          unlessUnavailable(listingsOf(source.crawlSettled(0)), assertListings),
-          unlessUnavailable(source.settledEvents(venue.seriesId), assertListings),
-          unlessUnavailable(source.event(venue.eventId), (event) => assertListings(event ? [event] : [])),
-          unlessUnavailable(source.depth(question), assertDepth),
-          unlessUnavailable(source.trades(question, { since: 0 }), assertTrades),
-          unlessUnavailable(source.history(question, { from: NOW - 7 * DAY, to: NOW }), assertHistory),
+          checkUnlessUnavailable(source.series(), noop),
+          checkUnlessUnavailable(collectListings(source.crawlOpen()), assertListings),
+          checkUnlessUnavailable(collectListings(source.crawlSettled(0)), assertListings),
+          checkUnlessUnavailable(source.settledEvents(venue.seriesId), assertListings),
+          checkUnlessUnavailable(source.event(venue.eventId), (event) => assertListings(event ? [event] : [])),
+          checkUnlessUnavailable(source.depth(question), assertDepth),
+          checkUnlessUnavailable(source.trades(question, { since: 0 }), assertTrades),
+          checkUnlessUnavailable(source.history(question, { from: NOW - 7 * DAY, to: NOW }), assertHistory),
         ]);
       }),
       { seed: 1, numRuns: 120, unbiased: true },

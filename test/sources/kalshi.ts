@@ -1,17 +1,17 @@
 import { toInstant } from '@foreword/domain/time';
 import { createKalshi } from '@foreword/server/sources/kalshi/index';
-import { NOW, QUICK_PACE } from './wire';
+import { NOW, QUICK_PACE } from './mockServer';
 
 // Made-up records in Kalshi's format.
 
-export const aSeries = (fields = {}) => ({
+export const buildSeries = (fields = {}) => ({
   ticker: 'KXRAIN',
   title: 'Rain in Leeds',
   category: 'Climate and Weather',
   ...fields,
 });
 
-export const aMarket = (fields = {}) => ({
+export const buildMarket = (fields = {}) => ({
   ticker: 'RAIN-30MAR-T5',
   event_ticker: 'RAIN-30MAR',
   title: 'Will more than 5 mm fall?',
@@ -32,8 +32,8 @@ export const aMarket = (fields = {}) => ({
   ...fields,
 });
 
-export const aSettledMarket = (fields = {}) =>
-  aMarket({
+export const buildSettledMarket = (fields = {}) =>
+  buildMarket({
     status: 'finalized',
     result: 'yes',
     close_time: '2030-03-09T08:00:00Z',
@@ -41,22 +41,22 @@ export const aSettledMarket = (fields = {}) =>
     ...fields,
   });
 
-export const anEvent = (fields = {}) => ({
+export const buildEvent = (fields = {}) => ({
   event_ticker: 'RAIN-30MAR',
   series_ticker: 'KXRAIN',
   title: 'How much rain will Leeds get?',
   sub_title: '',
   mutually_exclusive: false,
-  markets: [aMarket()],
+  markets: [buildMarket()],
   ...fields,
 });
 
-export const aBook = (yes = [], no = [], ticker = 'RAIN-30MAR-T5') => ({
+export const buildBook = (yes = [], no = [], ticker = 'RAIN-30MAR-T5') => ({
   ticker,
   orderbook_fp: { yes_dollars: yes, no_dollars: no },
 });
 
-export const aTrade = (fields = {}) => ({
+export const buildTrade = (fields = {}) => ({
   trade_id: 't1',
   ticker: 'RAIN-30MAR-T5',
   taker_outcome_side: 'yes',
@@ -67,7 +67,7 @@ export const aTrade = (fields = {}) => ({
   ...fields,
 });
 
-export const aCandle = (end: number, price) => ({ end_period_ts: end / 1000, price });
+export const buildCandle = (end: number, price) => ({ end_period_ts: end / 1000, price });
 
 export const KALSHI = {
   name: 'kalshi',
@@ -77,13 +77,15 @@ export const KALSHI = {
   open: (url: string, { clock = { now: () => NOW }, ...pace } = {}) =>
     createKalshi({ url, clock, pace: { ...QUICK_PACE, ...pace } }),
   routes: () => ({
-    '/series': { series: [aSeries()] },
-    '/events': { events: [anEvent()], cursor: '' },
-    '/events/RAIN-30MAR': { event: anEvent() },
-    '/markets': { markets: [aSettledMarket()], cursor: '' },
-    '/markets/orderbooks': { orderbooks: [aBook([['0.4100', '10.00']], [['0.5600', '12.00']])] },
-    '/markets/trades': { trades: [aTrade()], cursor: '' },
-    '/markets/candlesticks': { markets: [{ candlesticks: [aCandle(NOW - 3_600_000, { close_dollars: '0.4000' })] }] },
+    '/series': { series: [buildSeries()] },
+    '/events': { events: [buildEvent()], cursor: '' },
+    '/events/RAIN-30MAR': { event: buildEvent() },
+    '/markets': { markets: [buildSettledMarket()], cursor: '' },
+    '/markets/orderbooks': { orderbooks: [buildBook([['0.4100', '10.00']], [['0.5600', '12.00']])] },
+    '/markets/trades': { trades: [buildTrade()], cursor: '' },
+    '/markets/candlesticks': {
+      markets: [{ candlesticks: [buildCandle(NOW - 3_600_000, { close_dollars: '0.4000' })] }],
+    },
     '/historical/cutoff': { market_settled_ts: '2030-01-09T00:00:00Z' },
     '/historical/markets': { markets: [], cursor: '' },
   }),

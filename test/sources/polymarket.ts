@@ -1,13 +1,13 @@
 import { toInstant } from '@foreword/domain/time';
 import { createPolymarket } from '@foreword/server/sources/polymarket/index';
-import { NOW, QUICK_PACE } from './wire';
+import { NOW, QUICK_PACE } from './mockServer';
 
 // Made-up records in Polymarket's format.
 
 export const YES_TOKEN = '71'.repeat(38);
 export const NO_TOKEN = '92'.repeat(38);
 
-export const aMarket = (fields = {}) => ({
+export const buildMarket = (fields = {}) => ({
   id: '501',
   version: 'v1',
   conditionId: '0xc0',
@@ -29,8 +29,8 @@ export const aMarket = (fields = {}) => ({
   ...fields,
 });
 
-export const aSettledMarket = (fields = {}) =>
-  aMarket({
+export const buildSettledMarket = (fields = {}) =>
+  buildMarket({
     closed: true,
     acceptingOrders: false,
     umaResolutionStatus: 'resolved',
@@ -39,21 +39,21 @@ export const aSettledMarket = (fields = {}) =>
     ...fields,
   });
 
-export const anEvent = (fields = {}) => ({
+export const buildEvent = (fields = {}) => ({
   id: '50',
   slug: 'bridge',
   title: 'When will the bridge open?',
   endDate: '2030-12-31T12:00:00Z',
   volume: 9000,
   tags: [{ slug: 'politics' }],
-  markets: [aMarket()],
+  markets: [buildMarket()],
   ...fields,
 });
 
 /** A market as the market listing gives it: with its event inside, and that without tags. */
-export const alone = (market) => ({ events: [anEvent({ markets: undefined, tags: undefined })], ...market });
+export const embedEvent = (market) => ({ events: [buildEvent({ markets: undefined, tags: undefined })], ...market });
 
-export const aTrade = (fields = {}) => ({
+export const buildTrade = (fields = {}) => ({
   proxy_wallet: '0xwallet',
   name: 'trader-name',
   pseudonym: 'Trader-Pseudonym',
@@ -70,7 +70,7 @@ export const aTrade = (fields = {}) => ({
   ...fields,
 });
 
-export const aDataPage = (data, next_cursor = null) => ({ data, pagination: { next_cursor } });
+export const buildDataPage = (data, next_cursor = null) => ({ data, pagination: { next_cursor } });
 
 export const POLYMARKET = {
   name: 'polymarket',
@@ -86,11 +86,11 @@ export const POLYMARKET = {
       pace: { ...QUICK_PACE, ...pace },
     }),
   routes: () => ({
-    '/events/keyset': { events: [anEvent()] },
-    '/markets/keyset': { markets: [alone(aSettledMarket())] },
+    '/events/keyset': { events: [buildEvent()] },
+    '/markets/keyset': { markets: [embedEvent(buildSettledMarket())] },
     '/clob/book': { bids: [{ price: '0.41', size: '10' }], asks: [{ price: '0.44', size: '12' }] },
-    '/data/v2/trades': aDataPage([aTrade()]),
-    '/data/v2/prices-history': aDataPage([{ timestamp: NOW / 1000 - 3600, price: 0.4 }]),
+    '/data/v2/trades': buildDataPage([buildTrade()]),
+    '/data/v2/prices-history': buildDataPage([{ timestamp: NOW / 1000 - 3600, price: 0.4 }]),
     '/data/v2/resolutions': { data: [{ condition_id: '0xc0', status: 'resolved', payouts: [1_000_000, 0] }] },
   }),
 };

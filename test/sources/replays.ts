@@ -4,10 +4,10 @@ import { sumBy, uniq } from 'es-toolkit';
 
 import { DAY, toInstant } from '@foreword/domain/time';
 import { CursorRefused } from '@foreword/server/sources/source';
-import { aCandle, anEvent, KALSHI } from './kalshi';
-import { aDataPage, alone, aMarket, aSettledMarket, POLYMARKET } from './polymarket';
+import { buildCandle, buildEvent, KALSHI } from './kalshi';
+import { listOutcomes } from './mockServer';
+import { buildDataPage, buildMarket, buildSettledMarket, embedEvent, POLYMARKET } from './polymarket';
 import { assertDepth, assertHistory, assertListings, assertTrades } from './wellFormed';
-import { outcomesIn } from './wire';
 
 // A recording is known by its shape and served as it is. The parents that it lacks are made up, and count as read.
 
@@ -16,7 +16,7 @@ async function crawlFirstPage(source, events) {
   assertListings(listings);
   const hidden = source.health().recordsHidden;
   if (!Object.keys(hidden).some((cause) => cause.startsWith('event'))) {
-    const accountedFor = outcomesIn(listings).length + sumBy(Object.values(hidden), Number);
+    const accountedFor = listOutcomes(listings).length + sumBy(Object.values(hidden), Number);
     assert.equal(
       accountedFor,
       sumBy(events, ({ markets }) => markets.length),
@@ -32,8 +32,8 @@ async function lookUp(source, keys) {
   );
   assertListings(found);
   assert.equal(missing.length, sumBy(Object.values(source.health().recordsHidden), Number), 'a market is missing');
-  assert.equal(outcomesIn(found).length + missing.length, keys.length, 'a market was lost');
-  return outcomesIn(found);
+  assert.equal(listOutcomes(found).length + missing.length, keys.length, 'a market was lost');
+  return listOutcomes(found);
 }
 
 async function readDepth(source, question, sizes) {
@@ -61,7 +61,7 @@ const refusal = (path: string, question) => async (body, source, routes) => {
 };
 
 const settledAt = (time: number) => ({ ...KALSHI.question, status: 'settled', settledAt: toInstant(time) });
-const endsOf = (candles) => candles.map((candle) => candle.end_period_ts);
+const getEndTimes = (candles) => candles.map((candle) => candle.end_period_ts);
 const ARCHIVED_CANDLES = '/historical/markets/RAIN-30MAR-T5/candlesticks';
 
 const kalshi = [
@@ -85,7 +85,7 @@ const kalshi = [
       const markets = body.markets ?? [body.market];
       routes['/markets'] = { markets };
       routes['/events'] = {
-        events: markets.map(({ event_ticker }) => anEvent({ event_ticker, title: '', markets: [] })),
+        events: markets.map(({ event_ticker }) => buildEvent({ event_ticker, title: '', markets: [] })),
       };
       await lookUp(
         source,
@@ -115,53 +115,53 @@ const kalshi = [
     fits: (body) => body.markets?.[0]?.candlesticks,
     async run(body, source, routes) {
       routes['/markets/candlesticks'] = body;
-      await readHistory(source, KALSHI.question, endsOf(body.markets[0].candlesticks));
+      await readHistory(source, KALSHI.question, getEndTimes(body.markets[0].candlesticks));
     },
   },
   {
     fits: (body) => body.candlesticks,
     async run(body, source, routes) {
       routes[ARCHIVED_CANDLES] = body;
-      await readHistory(source, settledAt(0), endsOf(body.candlesticks));
+      await readHistory(source, settledAt(0), getEndTimes(body.candlesticks));
     },
   },
   {
     fits: (body) => body.market_settled_ts,
     async run(body, source, routes) {
       const before = Date.parse(body.market_settled_ts) - DAY;
-      const candlesticks = [before - DAY, before].map((end) => aCandle(end, { close: '0.5' }));
+      const candlesticks = [before - DAY, before].map((end) => buildCandle(end, { close: '0.5' }));
       Object.assign(routes, { '/historical/cutoff': body, [ARCHIVED_CANDLES]: { candlesticks } });
-      await readHistory(source, settledAt(before), endsOf(candlesticks));
+      await readHistory(source, settledAt(before), getEndTimes(candlesticks));
     },
   },
   { fits: (body) => body.msg ?? body.error, run: refusal('/markets/trades', KALSHI.question) },
 ];
 
 /** Gamma's records come in an envelope, in a bare list or singly. */
-const recordsIn = (body) => (body.id ? [body] : [body.events ?? body.markets ?? body].flat());
+const listRecords = (body) => (body.id ? [body] : [body.events ?? body.markets ?? body].flat());
 
 const polymarket = [
   {
-    fits: (body) => recordsIn(body)[0]?.markets,
+    fits: (body) => listRecords(body)[0]?.markets,
     async run(body, source, routes) {
-      routes['/events/keyset'] = { events: recordsIn(body), next_cursor: body.next_cursor };
-      await crawlFirstPage(source, recordsIn(body));
+      routes['/events/keyset'] = { events: listRecords(body), next_cursor: body.next_cursor };
+      await crawlFirstPage(source, listRecords(body));
     },
   },
   {
-    fits: (body) => recordsIn(body)[0]?.question,
+    fits: (body) => listRecords(body)[0]?.question,
     async run(body, source, routes) {
-      routes['/markets/keyset'] = { markets: recordsIn(body) };
+      routes['/markets/keyset'] = { markets: listRecords(body) };
       await lookUp(
         source,
-        recordsIn(body).map(({ id }) => id),
+        listRecords(body).map(({ id }) => id),
       );
     },
   },
   {
-    fits: (body) => recordsIn(body)[0]?.bids,
+    fits: (body) => listRecords(body)[0]?.bids,
     async run(body, source, routes) {
-      for (const book of recordsIn(body)) {
+      for (const book of listRecords(body)) {
         routes['/clob/book'] = book;
         await readDepth(
           source,
@@ -177,7 +177,9 @@ const polymarket = [
       routes['/data/v2/trades'] = body;
       for (const token of uniq(body.data.map(({ token_id }) => token_id))) {
         source.reset();
-        routes['/markets/keyset'] = { markets: [alone(aMarket({ clobTokenIds: JSON.stringify([token, '0']) }))] };
+        routes['/markets/keyset'] = {
+          markets: [embedEvent(buildMarket({ clobTokenIds: JSON.stringify([token, '0']) }))],
+        };
         await readTrades(source, POLYMARKET.question, body.data.filter(({ token_id }) => token_id === token).length);
       }
     },
@@ -185,7 +187,7 @@ const polymarket = [
   {
     fits: (body) => body.data?.[0]?.timestamp,
     async run(body, source, routes) {
-      routes['/data/v2/prices-history'] = (query) => (query.has('cursor') ? aDataPage([]) : body);
+      routes['/data/v2/prices-history'] = (query) => (query.has('cursor') ? buildDataPage([]) : body);
       await readHistory(
         source,
         POLYMARKET.question,
@@ -196,8 +198,8 @@ const polymarket = [
   {
     fits: (body) => body.data?.[0]?.payouts,
     async run(body, source, routes) {
-      const inDoubt = aSettledMarket({ conditionId: body.data[0].condition_id, outcomePrices: '["0.7", "0.3"]' });
-      Object.assign(routes, { '/data/v2/resolutions': body, '/markets/keyset': { markets: [alone(inDoubt)] } });
+      const inDoubt = buildSettledMarket({ conditionId: body.data[0].condition_id, outcomePrices: '["0.7", "0.3"]' });
+      Object.assign(routes, { '/data/v2/resolutions': body, '/markets/keyset': { markets: [embedEvent(inDoubt)] } });
       assert.equal((await lookUp(source, [inDoubt.id]))[0].status, 'settled');
     },
   },

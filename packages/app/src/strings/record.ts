@@ -1,6 +1,6 @@
 import { formatBytes, formatCount, plural } from '../format/numbers';
 
-const dossierCount = (count: number) => plural(count, 'dossier');
+const formatDossierCount = (count: number) => plural(count, 'dossier');
 
 export const record = {
   section: {
@@ -27,10 +27,10 @@ export const record = {
     label: 'Back up',
     never: 'No backup yet',
     last: (when: string) => `Last backup: ${when}`,
-    changedSince: (count: number) => `${dossierCount(count)} saved since`,
+    changedSince: (count: number) => `${formatDossierCount(count)} saved since`,
     task: { title: 'Backing up', failureTitle: 'No backup was made' },
     saved: (dossiers: number, photos: number) =>
-      `Backed up ${dossierCount(dossiers)}${photos > 0 ? ` and ${plural(photos, 'photo')}` : ''}.`,
+      `Backed up ${formatDossierCount(dossiers)}${photos > 0 ? ` and ${plural(photos, 'photo')}` : ''}.`,
     missingPhotos: (count: number) => `${plural(count, 'photo is', 'photos are')} no longer on this device.`,
     unreadableRecords: (count: number) =>
       `${plural(count, 'record')} that could not be read ${count === 1 ? 'is' : 'are'} not in it.`,
@@ -95,12 +95,12 @@ export const record = {
     additionsTitle: 'New to this device',
     submit(added: number, replaced: number, tags: number) {
       if (added > 0 && replaced > 0) return `Add ${formatCount(added)} and replace ${formatCount(replaced)}`;
-      if (replaced > 0) return `Replace ${dossierCount(replaced)}`;
-      return `Add ${added > 0 ? dossierCount(added) : plural(tags, 'tag')}`;
+      if (replaced > 0) return `Replace ${formatDossierCount(replaced)}`;
+      return `Add ${added > 0 ? formatDossierCount(added) : plural(tags, 'tag')}`;
     },
     keepEverything: 'Leave everything as it is',
     restored: (dossiers: number, tags: number) =>
-      `Restored ${dossiers > 0 ? dossierCount(dossiers) : plural(tags, 'tag')}.`,
+      `Restored ${dossiers > 0 ? formatDossierCount(dossiers) : plural(tags, 'tag')}.`,
     interrupted: {
       title: 'The restore stopped part of the way',
       diskFull: 'This device ran out of space. Nothing was lost. Free some space, then restore again to add the rest.',
@@ -130,7 +130,7 @@ export const record = {
     tooLarge: (bytes: number, limit: number) =>
       `That is ${formatBytes(bytes)} of text, and the most that Foreword can restore is ${formatBytes(limit)}.`,
     tooManyDossiers: (count: number, limit: number) =>
-      `That is ${dossierCount(count)}, and the most that Foreword can restore is ${formatCount(limit)}.`,
+      `That is ${formatDossierCount(count)}, and the most that Foreword can restore is ${formatCount(limit)}.`,
     insufficientSpace: (needed: number, free: number) =>
       `This needs ${formatBytes(needed)} of space, and the device has ${formatBytes(free)} free. Free some and try again.`,
     diskFull: 'This device is out of space. Free some and try again.',
@@ -141,7 +141,7 @@ export const record = {
     label: 'Delete all dossiers',
     title: 'Delete all dossiers?',
     body(dossiers: number, drafts: number) {
-      const records = [dossiers > 0 && dossierCount(dossiers), drafts > 0 && plural(drafts, 'unsaved draft')];
+      const records = [dossiers > 0 && formatDossierCount(dossiers), drafts > 0 && plural(drafts, 'unsaved draft')];
       return `${records.filter(Boolean).join(' and ')} will be deleted from this device, with every photo. Your tags stay. This cannot be undone.`;
     },
     draftsNotBackedUp: 'A backup does not hold unsaved drafts.',
@@ -157,7 +157,7 @@ export const record = {
     search: 'Search your tags',
     empty: { title: 'No tags yet', body: 'Add tags to a dossier as you write it. They are renamed and removed here.' },
     noMatch: { title: 'No tag matches', body: 'Try fewer letters.' },
-    usage: (count: number) => (count > 0 ? dossierCount(count) : 'Not in use'),
+    usage: (count: number) => (count > 0 ? formatDossierCount(count) : 'Not in use'),
     selection: (name: string) => `Every dossier tagged “${name}”.`,
     renameLabel: (name: string) => `Rename ${name}`,
     renameTitle: 'Rename tag',
@@ -169,7 +169,7 @@ export const record = {
       title: `Remove “${name}”?`,
       body:
         count > 0
-          ? `The tag comes off ${dossierCount(count)}. No dossier is deleted.`
+          ? `The tag comes off ${formatDossierCount(count)}. No dossier is deleted.`
           : 'No dossier has this tag, so nothing else changes.',
       action: 'Remove tag',
     }),

@@ -38,7 +38,7 @@ export const lastSettledFirst = (listings: Listing[]): Listing[] =>
   orderBy(listings, [({ outcomes }) => Math.max(...outcomes.map(settlementTime))], ['desc']);
 
 /** For what readers are shown, which must not pass for empty when none of it could be read. */
-export function readableListings(parts: Harvest[]): Listing[] {
+export function getReadableListings(parts: Harvest[]): Listing[] {
   const listings = mergeListings(parts.flatMap((part) => part.listings));
   if (listings.length === 0 && parts.some(({ skipped }) => skipped > 0))
     throw new SourceUnavailable('No question was readable.');

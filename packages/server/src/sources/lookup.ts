@@ -18,15 +18,15 @@ export interface Findings {
 
 export const keyOf = (id: string): string => splitMarketId(id).key;
 
-interface Enquiry {
+interface MarketLookup {
   keys: string[];
   /** The field of a row that holds its key. */
   keyedBy: string;
   call: (cursor: string | undefined) => Call<{ markets: unknown[]; cursor: string | null }>;
 }
 
-/** The markets of some keys, and the keys left out. A row that wasn't asked for casts doubt on the latter. */
-export async function enquire(client: Client, { keys, keyedBy, call }: Enquiry, ticket: Ticket) {
+/** Returns the markets for `keys`. `omittedKeys` is empty if any row was not requested: the filter was ignored. */
+export async function fetchMarketsByKey(client: Client, { keys, keyedBy, call }: MarketLookup, ticket: Ticket) {
   let markets: unknown[] = [];
   let fetchedAt = '';
   for await (const page of pagesOf((cursor) => client.get(call(cursor), cursor ? { lane: ticket.lane } : ticket))) {
@@ -36,7 +36,7 @@ export async function enquire(client: Client, { keys, keyedBy, call }: Enquiry, 
   }
   const answered = markets.map((row): unknown => (isPlainObject(row) ? row[keyedBy] : undefined));
   const trusted = markets.length <= keys.length && isSubset(keys, answered);
-  return { markets, fetchedAt, leftOut: trusted ? keys.filter((key) => !answered.includes(key)) : [] };
+  return { markets, fetchedAt, omittedKeys: trusted ? keys.filter((key) => !answered.includes(key)) : [] };
 }
 
 /** Questions by id, with everyone's ids sharing the requests of their lane. */

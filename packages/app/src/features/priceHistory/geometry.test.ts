@@ -10,7 +10,7 @@ import { getCrosshairTarget, getTimeAtX } from './crosshair';
 import { computePriceGeometry } from './geometry';
 import { buildPriceSeries } from './series';
 
-const daysAgo = (dayCount) => NOW - dayCount * DAY;
+const getTimeDaysAgo = (dayCount) => NOW - dayCount * DAY;
 
 function computeGeometry({ points, dossier, dayCount = 30, frame = buildFrame(), uses24Hours = true }) {
   return computePriceGeometry(
@@ -24,9 +24,9 @@ const parseVertices = (path) =>
   [...path.matchAll(/[ML]([^,]+),([^MLZ]+)/g)].map(([, x, y]) => ({ x: Number(x), y: Number(y) }));
 
 const SPARSE_POINTS = [
-  [daysAgo(30), 40],
-  [daysAgo(27), 50],
-  [daysAgo(6), 60],
+  [getTimeDaysAgo(30), 40],
+  [getTimeDaysAgo(27), 50],
+  [getTimeDaysAgo(6), 60],
 ];
 
 describe('the price line', () => {
@@ -51,7 +51,7 @@ describe('the price axis', () => {
   const getLabels = (input) => computeGeometry(input).gridTicks.map(({ label }) => Number(label));
 
   it('spans at least ten points around a constant price', () => {
-    expect(getLabels({ points: [[daysAgo(30), 23]] })).toEqual([18, 20, 22, 24, 26, 28]);
+    expect(getLabels({ points: [[getTimeDaysAgo(30), 23]] })).toEqual([18, 20, 22, 24, 26, 28]);
   });
 
   it('widens to include the reading', () => {
@@ -62,8 +62,8 @@ describe('the price axis', () => {
 describe('the caption', () => {
   it.each([
     ['no prices', [], 'No price history for this period'],
-    ['one price', [[daysAgo(1), 40]], 'Only one price in this period'],
-    ['a constant price', [[daysAgo(31), 40]], 'Unchanged in this period'],
+    ['one price', [[getTimeDaysAgo(1), 40]], 'Only one price in this period'],
+    ['a constant price', [[getTimeDaysAgo(31), 40]], 'Unchanged in this period'],
     ['a moving price', SPARSE_POINTS, undefined],
   ])('suits %s', (_name, points, expected) => {
     expect(computeGeometry({ points }).caption?.text).toBe(expected);
@@ -71,7 +71,10 @@ describe('the caption', () => {
 });
 
 describe('the crosshair', () => {
-  const geometry = computeGeometry({ points: SPARSE_POINTS, dossier: aDossier({ at: daysAgo(10), reading: 70 }) });
+  const geometry = computeGeometry({
+    points: SPARSE_POINTS,
+    dossier: aDossier({ at: getTimeDaysAgo(10), reading: 70 }),
+  });
   const getTargetAt = (ratio) => getCrosshairTarget(geometry, getTimeAtX(geometry, ratio * geometry.plot.right), true);
 
   it('shows the held price between two samples', () => {
@@ -87,16 +90,16 @@ describe('the crosshair', () => {
   });
 
   it('has no dot before the first price', () => {
-    const lonePrice = computeGeometry({ points: [[daysAgo(1), 40]] });
-    expect(getCrosshairTarget(lonePrice, daysAgo(2), true).y).toBeUndefined();
+    const lonePrice = computeGeometry({ points: [[getTimeDaysAgo(1), 40]] });
+    expect(getCrosshairTarget(lonePrice, getTimeDaysAgo(2), true).y).toBeUndefined();
   });
 });
 
 describe('for any history, dossier and frame', () => {
   // Whole days make duplicate times and times on the range's bounds likely.
   const time = fc.oneof(
-    fc.integer({ min: daysAgo(40), max: NOW + MINUTE }),
-    fc.integer({ min: -1, max: 31 }).map(daysAgo),
+    fc.integer({ min: getTimeDaysAgo(40), max: NOW + MINUTE }),
+    fc.integer({ min: -1, max: 31 }).map(getTimeDaysAgo),
   );
   const sample = fc.tuple(time, fc.integer({ min: 0, max: 100 }));
   const dossier = fc

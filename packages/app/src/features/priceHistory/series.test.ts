@@ -5,13 +5,13 @@ import { aDossier, aQuestion, NOW, revised, settled } from '../../../../../dev/r
 import { buildHistory } from '../../../../../test/charts/builders';
 import { buildPriceSeries } from './series';
 
-const daysAgo = (dayCount) => NOW - dayCount * DAY;
+const getTimeDaysAgo = (dayCount) => NOW - dayCount * DAY;
 const getValues = (samples) => samples.map(({ value }) => value);
 
 const history = buildHistory([
-  [daysAgo(30), 40],
-  [daysAgo(10), 50],
-  [daysAgo(2), 60],
+  [getTimeDaysAgo(30), 40],
+  [getTimeDaysAgo(10), 50],
+  [getTimeDaysAgo(2), 60],
 ]);
 const buildSeries = (input) => buildPriceSeries({ history, dayCount: 30, ...input });
 
@@ -23,8 +23,8 @@ describe('prices', () => {
 
   it('start with the price in effect at the start of the range', () => {
     expect(buildSeries({ dayCount: 7 }).prices).toEqual([
-      { time: daysAgo(7), value: 50 },
-      { time: daysAgo(2), value: 60 },
+      { time: getTimeDaysAgo(7), value: 50 },
+      { time: getTimeDaysAgo(2), value: 60 },
     ]);
   });
 
@@ -39,8 +39,8 @@ describe('prices', () => {
   });
 
   it("end with a settled question's last price when the history omits the final trades", () => {
-    const question = aQuestion({ status: 'settled', yesPrice: 64, tradingEndedAt: toInstant(daysAgo(1)) });
-    expect(buildSeries({ question }).prices.at(-1)).toEqual({ time: daysAgo(1), value: 64 });
+    const question = aQuestion({ status: 'settled', yesPrice: 64, tradingEndedAt: toInstant(getTimeDaysAgo(1)) });
+    expect(buildSeries({ question }).prices.at(-1)).toEqual({ time: getTimeDaysAgo(1), value: 64 });
   });
 
   it('stay empty when the question has a price but no history', () => {
@@ -59,7 +59,7 @@ describe('the time range', () => {
   });
 
   it('stays whole for a single price', () => {
-    expect(buildSeries({ history: buildHistory([[NOW - HOUR, 40]]) }).startTime).toBe(daysAgo(30));
+    expect(buildSeries({ history: buildHistory([[NOW - HOUR, 40]]) }).startTime).toBe(getTimeDaysAgo(30));
   });
 
   it('ends where an old cached history ends, however new the question is', () => {
@@ -67,29 +67,31 @@ describe('the time range', () => {
   });
 
   it('ends when trading ended', () => {
-    const question = aQuestion({ status: 'settled', tradingEndedAt: toInstant(daysAgo(1)) });
-    expect(buildSeries({ question }).endTime).toBe(daysAgo(1));
+    const question = aQuestion({ status: 'settled', tradingEndedAt: toInstant(getTimeDaysAgo(1)) });
+    expect(buildSeries({ question }).endTime).toBe(getTimeDaysAgo(1));
   });
 
   it('takes the end of trading from the dossier when the question is not cached', () => {
-    const dossier = settled(aDossier({ at: daysAgo(5) }), 'yes', { at: daysAgo(1) });
-    expect(buildSeries({ dossier }).endTime).toBe(daysAgo(1));
+    const dossier = settled(aDossier({ at: getTimeDaysAgo(5) }), 'yes', { at: getTimeDaysAgo(1) });
+    expect(buildSeries({ dossier }).endTime).toBe(getTimeDaysAgo(1));
   });
 });
 
 describe('readings', () => {
-  const firstDossier = aDossier({ at: daysAgo(20), reading: 55 });
+  const firstDossier = aDossier({ at: getTimeDaysAgo(20), reading: 55 });
 
   it('skip a revision that left the reading unchanged', () => {
-    const dossier = revised(revised(firstDossier, { conviction: 5 }), { at: daysAgo(3), reading: 70 });
+    const dossier = revised(revised(firstDossier, { conviction: 5 }), { at: getTimeDaysAgo(3), reading: 70 });
     expect(buildSeries({ dossier }).readings).toEqual([
-      { time: daysAgo(20), value: 55 },
-      { time: daysAgo(3), value: 70 },
+      { time: getTimeDaysAgo(20), value: 55 },
+      { time: getTimeDaysAgo(3), value: 70 },
     ]);
   });
 
   it('start with the reading in effect at the start of the range', () => {
-    expect(buildSeries({ dossier: firstDossier, dayCount: 1 }).readings).toEqual([{ time: daysAgo(1), value: 55 }]);
+    expect(buildSeries({ dossier: firstDossier, dayCount: 1 }).readings).toEqual([
+      { time: getTimeDaysAgo(1), value: 55 },
+    ]);
   });
 
   it('include a reading saved after the history was fetched', () => {
@@ -97,8 +99,8 @@ describe('readings', () => {
   });
 
   it('exclude a reading saved after the close', () => {
-    const lateDossier = revised(firstDossier, { at: daysAgo(1), reading: 99 });
-    const dossier = settled(lateDossier, 'yes', { closedAt: daysAgo(2), at: NOW });
+    const lateDossier = revised(firstDossier, { at: getTimeDaysAgo(1), reading: 99 });
+    const dossier = settled(lateDossier, 'yes', { closedAt: getTimeDaysAgo(2), at: NOW });
     expect(getValues(buildSeries({ dossier }).readings)).toEqual([55]);
   });
 });

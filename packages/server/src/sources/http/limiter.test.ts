@@ -21,7 +21,7 @@ afterEach(() => {
 const takeTurn = (lane) => client.waitForTurn(lane).then(() => turns.push({ lane, at: Date.now() }));
 const pause = (milliseconds: number) => new Promise((resolve) => setTimeout(resolve, milliseconds));
 
-function keepBusy(lane, callers = LIVE_SOURCE_PACE.queueLimit) {
+function saturateLane(lane, callers = LIVE_SOURCE_PACE.queueLimit) {
   const again = () => takeTurn(lane).then(again);
   range(callers).forEach(again);
 }
@@ -39,15 +39,15 @@ test('a reader goes ahead of background work that was waiting first', async () =
 });
 
 test('a lane that is alone has the whole budget', async () => {
-  keepBusy('background', 1);
+  saturateLane('background', 1);
   await vi.advanceTimersByTimeAsync(MINUTE - 1);
   expect(turns).toHaveLength(240);
 });
 
 test('neither busy readers nor a flood of made-up ids starve the other, or the crawl', async () => {
-  keepBusy('unconfirmed');
-  keepBusy('reader');
-  keepBusy('background', 1);
+  saturateLane('unconfirmed');
+  saturateLane('reader');
+  saturateLane('background', 1);
   await vi.advanceTimersByTimeAsync(MINUTE);
   const shares = countBy(turns, ({ lane }) => lane);
   expect(shares.reader).toBeGreaterThan(120);
@@ -67,7 +67,7 @@ test.each([
   ['all at once', 0],
   ['a few at a time', 300],
 ])('2,000 ladders opened %s stay within 30 s of fresh while every other lane is full', async (_, stagger) => {
-  for (const lane of ['reader', 'unconfirmed', 'background']) keepBusy(lane);
+  for (const lane of ['reader', 'unconfirmed', 'background']) saturateLane(lane);
   const fetchLadder = batched(client, { lane: 'ladders', size: 100 }, async (keys, { turn }) => {
     await turn;
     const fetchedAt = Date.now();

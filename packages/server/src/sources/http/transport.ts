@@ -64,9 +64,9 @@ export function createTransport(clock: Clock, { timeout, bodyLimit }: SourcePace
       await body.dump();
       throw new FailedStatus(status, waitAskedFor(status, headers['retry-after']));
     }
-    const zipped = headers['content-encoding'] === 'gzip';
+    const isGzipped = headers['content-encoding'] === 'gzip';
     // A failure on the way reaches whoever reads the last stream, so the callback has nothing to do.
-    const chunks = zipped ? pipeline(body, createGunzip({ chunkSize: CHUNK_BYTES }), noop) : body;
+    const chunks = isGzipped ? pipeline(body, createGunzip({ chunkSize: CHUNK_BYTES }), noop) : body;
     return { status, json: await parseChunked(meter(chunks)) };
   }
 

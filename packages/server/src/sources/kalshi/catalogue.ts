@@ -7,8 +7,8 @@ import type { PageReader } from './pageReader';
 
 import { nullIfNotFound } from '../http/failures';
 import { pagesOf } from '../http/pages';
-import { lastSettledFirst, readableListings, settledSince, vouchFor } from '../listings';
-import { createLookup, enquire, keyOf } from '../lookup';
+import { getReadableListings, lastSettledFirst, settledSince, vouchFor } from '../listings';
+import { createLookup, fetchMarketsByKey, keyOf } from '../lookup';
 import { toSeconds } from '../normalise/fields';
 
 const TICKERS_PER_LOOKUP = 200;
@@ -33,19 +33,19 @@ export function createCatalogue(
 
   async function findIn(list: Calls['markets'], keys: string[], ticket: Ticket) {
     const call = (cursor: string | undefined) => list({ tickers: keys.join(), cursor });
-    const answer = await enquire(client, { keys, keyedBy: 'ticker', call }, ticket);
-    return { ...(await readMarkets(answer, ticket.lane)), leftOut: answer.leftOut };
+    const answer = await fetchMarketsByKey(client, { keys, keyedBy: 'ticker', call }, ticket);
+    return { ...(await readMarkets(answer, ticket.lane)), omittedKeys: answer.omittedKeys };
   }
 
   /** Settled markets move to the archive after a while, so a ticker is absent only if it is in neither place. */
   async function find(tickers: string[], ticket: Ticket): Promise<Findings> {
-    const { listings, hidden, leftOut } = await findIn(calls.markets, tickers, ticket);
-    if (leftOut.length === 0) return { listings, absent: hidden };
+    const { listings, hidden, omittedKeys } = await findIn(calls.markets, tickers, ticket);
+    if (omittedKeys.length === 0) return { listings, absent: hidden };
     try {
-      const archive = await findIn(calls.archivedMarkets, leftOut, { lane: ticket.lane });
+      const archive = await findIn(calls.archivedMarkets, omittedKeys, { lane: ticket.lane });
       return {
         listings: [...listings, ...archive.listings],
-        absent: [...hidden, ...archive.hidden, ...archive.leftOut],
+        absent: [...hidden, ...archive.hidden, ...archive.omittedKeys],
       };
     } catch {
       // What was found stands, though the archive could not be asked about the rest.
@@ -63,7 +63,7 @@ export function createCatalogue(
     const archive = pagesOf((cursor) => client.get(calls.archivedMarkets({ event_ticker: ticker, cursor }), { lane }));
     for await (const page of archive) parts.push(await readMarkets(page, lane));
 
-    return readableListings(parts).find(({ id }) => id === eventId) ?? null;
+    return getReadableListings(parts).find(({ id }) => id === eventId) ?? null;
   }
 
   async function settledEvents(seriesId: string): Promise<Listing[]> {
@@ -76,7 +76,7 @@ export function createCatalogue(
     if (parts.some(({ bare }) => bare)) {
       parts.push(await readMarkets(await client.get(calls.archivedMarkets({ series_ticker }), { lane }), lane));
     }
-    return lastSettledFirst(readableListings(parts)).slice(0, SETTLED_EVENTS_SHOWN);
+    return lastSettledFirst(getReadableListings(parts)).slice(0, SETTLED_EVENTS_SHOWN);
   }
 
   return {

@@ -8,8 +8,8 @@ import type { PageReader } from './pageReader';
 import { partition } from 'es-toolkit';
 
 import { pagesOf } from '../http/pages';
-import { lastSettledFirst, readableListings, settledSince, vouchFor } from '../listings';
-import { createLookup, enquire, keyOf } from '../lookup';
+import { getReadableListings, lastSettledFirst, settledSince, vouchFor } from '../listings';
+import { createLookup, fetchMarketsByKey, keyOf } from '../lookup';
 import { isGammaId, soleEventOf } from './ids';
 
 /** Half of what Gamma allows, since twenty busy events can weigh 4 MB. */
@@ -38,9 +38,9 @@ export function createCatalogue(
 
   async function find(keys: string[], ticket: Ticket): Promise<Findings> {
     const call = (after_cursor: string | undefined) => calls.markets({ id: keys, closed: 'any', after_cursor });
-    const answer = await enquire(client, { keys, keyedBy: 'id', call }, ticket);
+    const answer = await fetchMarketsByKey(client, { keys, keyedBy: 'id', call }, ticket);
     const { listings, hidden } = await readMarkets(answer, ticket.lane);
-    return { listings, absent: [...hidden, ...answer.leftOut] };
+    return { listings, absent: [...hidden, ...answer.omittedKeys] };
   }
   const lookUp = createLookup(client, IDS_PER_LOOKUP, find);
 
@@ -48,7 +48,7 @@ export function createCatalogue(
     const lane = 'unconfirmed';
     if (!isGammaId(keyOf(eventId))) return null;
     const page = await client.get(calls.event(keyOf(eventId)), { lane });
-    return readableListings([await readEvents(page, lane)]).find(({ id }) => id === eventId) ?? null;
+    return getReadableListings([await readEvents(page, lane)]).find(({ id }) => id === eventId) ?? null;
   }
 
   async function settledEvents(seriesId: string): Promise<Listing[]> {
@@ -60,7 +60,7 @@ export function createCatalogue(
     const page = await client.get(calls.events({ ...LAST_CLOSED_FIRST, ...filter, limit: SETTLED_EVENTS_SHOWN }), {
       lane,
     });
-    return lastSettledFirst(readableListings([await readEvents(page, lane)])).filter(
+    return lastSettledFirst(getReadableListings([await readEvents(page, lane)])).filter(
       (event) => event.seriesId === seriesId,
     );
   }

@@ -1,21 +1,27 @@
 import { describe, expect, test } from 'vitest';
 
-import { alone, aMarket, anEvent, aSettledMarket, POLYMARKET } from '../../../../../test/sources/polymarket';
-import { scripted } from '../../../../../test/sources/scripted';
-import { idsIn, outcomesIn, status } from '../../../../../test/sources/wire';
+import { listOutcomes, listQuestionIds, status } from '../../../../../test/sources/mockServer';
+import { openSourceOnMockServer } from '../../../../../test/sources/mockSource';
+import {
+  buildEvent,
+  buildMarket,
+  buildSettledMarket,
+  embedEvent,
+  POLYMARKET,
+} from '../../../../../test/sources/polymarket';
 
 const V2 = { version: 'v2', positionIds: ['11', '12'] };
 
 async function read(market, resolution?) {
-  const { source } = await scripted(POLYMARKET, {
-    '/markets/keyset': { markets: [alone(market)] },
+  const { source } = await openSourceOnMockServer(POLYMARKET, {
+    '/markets/keyset': { markets: [embedEvent(market)] },
     '/data/v2/resolutions': { data: resolution ? [{ condition_id: '0xc0', status: 'resolved', ...resolution }] : [] },
   });
-  return outcomesIn((await source.questions(['polymarket:501'], 'reader')).found)[0];
+  return listOutcomes((await source.questions(['polymarket:501'], 'reader')).found)[0];
 }
 
 test('a market becomes a question, without its condition or tokens', async () => {
-  expect(await read(aMarket())).toEqual({
+  expect(await read(buildMarket())).toEqual({
     id: 'polymarket:501',
     title: 'Will the bridge open by June?',
     outcomeLabel: 'Yes',
@@ -70,7 +76,7 @@ test.each([
   ],
   [
     'without either there is no close time',
-    { endDate: undefined, events: [anEvent({ endDate: undefined })] },
+    { endDate: undefined, events: [buildEvent({ endDate: undefined })] },
     { closeTime: null },
   ],
   [
@@ -84,7 +90,7 @@ test.each([
     { rulesText: 'As at [link removed].' },
   ],
 ])('%s', async (_, fields, expected) => {
-  expect(await read(aMarket(fields))).toMatchObject(expected);
+  expect(await read(buildMarket(fields))).toMatchObject(expected);
 });
 
 describe('settlement', () => {
@@ -93,7 +99,7 @@ describe('settlement', () => {
     ['["0.000001", "0.999999"]', 'no', 0],
     ['["0.5", "0.5"]', 'void', 50],
   ])('at %s is %s, whatever the last trade was', async (outcomePrices, result, yesPrice) => {
-    expect(await read(aSettledMarket({ outcomePrices, lastTradePrice: 1 }))).toMatchObject({
+    expect(await read(buildSettledMarket({ outcomePrices, lastTradePrice: 1 }))).toMatchObject({
       status: 'settled',
       result,
       yesPrice,
@@ -101,7 +107,7 @@ describe('settlement', () => {
   });
 
   test('dates from the close, not from the schedule or the last update', async () => {
-    const market = aSettledMarket({ updatedAt: '2030-03-10T00:00:00Z', umaEndDate: 'Early March' });
+    const market = buildSettledMarket({ updatedAt: '2030-03-10T00:00:00Z', umaEndDate: 'Early March' });
     const closed = '2030-03-09T07:30:39.000Z';
     expect(await read(market)).toMatchObject({ settledAt: closed, tradingEndedAt: closed });
   });
@@ -113,7 +119,7 @@ describe('settlement', () => {
     { closed: false },
     { ...V2, resolutionStatus: 'active' },
   ])('is not final with %j', async (fields) => {
-    expect(await read(aSettledMarket(fields))).toMatchObject({ status: 'closed', result: 'none', settledAt: null });
+    expect(await read(buildSettledMarket(fields))).toMatchObject({ status: 'closed', result: 'none', settledAt: null });
   });
 
   test.each([
@@ -123,23 +129,25 @@ describe('settlement', () => {
     [{ umaResolutionStatus: 'settled' }, [0, 1_000_000], 'no'],
     [{ outcomePrices: '["0.7", "0.3"]' }, null, 'none'],
   ])('left in doubt by %j follows the payouts %j', async (fields, payouts, result) => {
-    expect(await read(aSettledMarket(fields), { payouts })).toMatchObject({ result });
+    expect(await read(buildSettledMarket(fields), { payouts })).toMatchObject({ result });
   });
 
   test('without a close time dates from the resolution', async () => {
     const resolution = { payouts: [1_000_000, 0], resolved_at: '2030-03-08T00:00:00Z' };
-    expect(await read(aSettledMarket({ closedTime: undefined }), resolution)).toMatchObject({
+    expect(await read(buildSettledMarket({ closedTime: undefined }), resolution)).toMatchObject({
       settledAt: '2030-03-08T00:00:00.000Z',
     });
   });
 
   test('that cannot be checked is not reported as withdrawn, and holds up no other', async () => {
-    const markets = [aSettledMarket({ outcomePrices: '["0.7", "0.3"]' }), aSettledMarket({ id: '502' })].map(alone);
-    const { source } = await scripted(POLYMARKET, {
+    const markets = [buildSettledMarket({ outcomePrices: '["0.7", "0.3"]' }), buildSettledMarket({ id: '502' })].map(
+      embedEvent,
+    );
+    const { source } = await openSourceOnMockServer(POLYMARKET, {
       '/markets/keyset': { markets },
       '/data/v2/resolutions': status(500),
     });
     const { found, missing } = await source.questions(['polymarket:501', 'polymarket:502'], 'reader');
-    expect([idsIn(found), missing]).toEqual([['polymarket:502'], []]);
+    expect([listQuestionIds(found), missing]).toEqual([['polymarket:502'], []]);
   });
 });

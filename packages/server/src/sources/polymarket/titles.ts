@@ -18,7 +18,7 @@ interface Wording {
   outcomes: [string, string];
 }
 
-function sideNamesOf({ question, description, outcomes }: Wording): SideNames | null {
+function getSideNames({ question, description, outcomes }: Wording): SideNames | null {
   const [yes, no] = [plainLine(outcomes[0]), plainLine(outcomes[1])];
   if (yes && no && !/^yes$/i.test(yes)) return { yes, no };
   // "Points O/U 23.5" can be answered Yes or No, and then only its rule says which is which.
@@ -36,7 +36,7 @@ function nameSide(item: string, { yes, no }: SideNames): string {
 
 /** What Yes stands for, in words that tell this market from the others of its event. */
 export function nameOutcome(market: Wording): { outcomeLabel: string; sideNames: SideNames | null } {
-  const sideNames = sideNamesOf(market);
+  const sideNames = getSideNames(market);
   const itemTitle = plainLine(market.groupItemTitle).replace(/ ?\?$/, '');
   // A match repeats its item titles for each game.
   const game = /^(?:Game|Map|Set) \d+(?=:)/.exec(market.question)?.[0];

@@ -24,7 +24,7 @@ export const status =
  * A scripted source on loopback. A route is a JSON body, or a function from the query to a body or a Response.
  * Routes can be changed while it runs, and any other path is a 404.
  */
-export async function startWire(routes = {}) {
+export async function startMockServer(routes = {}) {
   const requests = [];
   const server = createServer(async (request, response) => {
     const { pathname: path, searchParams: query } = new URL(request.url, 'http://127.0.0.1');
@@ -41,7 +41,7 @@ export async function startWire(routes = {}) {
     routes,
     requests,
     /** The queries that one path was asked, each with a repeated key's values joined by spaces. */
-    asked: (path: string) =>
+    getQueries: (path: string) =>
       requests
         .filter((request) => request.path === path)
         .map(({ query }) => Object.fromEntries([...query.keys()].map((key) => [key, query.getAll(key).join(' ')]))),
@@ -50,11 +50,11 @@ export async function startWire(routes = {}) {
 }
 
 /** Every listing of a crawl. They gather in `listings`, so a test can see what came before a failure. */
-export async function listingsOf(crawl, listings = []) {
+export async function collectListings(crawl, listings = []) {
   for await (const page of crawl) listings.push(...page);
   return listings;
 }
 
-export const outcomesIn = (listings) => listings.flatMap(({ outcomes }) => outcomes);
+export const listOutcomes = (listings) => listings.flatMap(({ outcomes }) => outcomes);
 
-export const idsIn = (listings) => outcomesIn(listings).map(({ id }) => id);
+export const listQuestionIds = (listings) => listOutcomes(listings).map(({ id }) => id);
