@@ -41,6 +41,8 @@ export async function startFront(serverUrl: string, address: Address) {
     );
     request.pipe(onward).on('error', () => response.destroy());
   });
+  // Responses carry the server's Keep-Alive timeout. Closing a socket sooner would race with a client's next request.
+  front.keepAliveTimeout = 0;
   await once(front.listen(address), 'listening');
 
   const { port } = front.address() as AddressInfo;
